@@ -1,0 +1,60 @@
+"""Estimates a meal from its description, with the food catalog alone."""
+
+from dataclasses import dataclass
+
+from dayleaf.estimates.estimator import EstimatedItem
+from dayleaf.estimates.foods.catalog import Food, FoodCatalog
+from dayleaf.estimates.foods.categories import MIXED_DISHES
+from dayleaf.estimates.foods.dishes import combine_mentions
+from dayleaf.estimates.foods.mentions import Mention, read_mentions
+from dayleaf.estimates.foods.phrases import Link, split_phrases
+from dayleaf.estimates.foods.portions import format_quantity, resolve_portion
+from dayleaf.estimates.foods.words import read_words
+from dayleaf.estimates.nutrition import MAX_ITEM_KCAL
+
+MAX_ITEM_GRAMS = 10_000
+
+
+@dataclass(frozen=True, slots=True)
+class ParsedMeal:
+    items: tuple[EstimatedItem, ...]
+    """One per food in the text. An unknown food or an implausible amount has no nutrition."""
+    is_exact: bool
+    """Whether there are items, and exact matches account for every word of the text."""
+    foods: tuple[Food, ...]
+    """The distinct catalog rows that the text names."""
+
+
+def parse_meal(text: str, catalog: FoodCatalog) -> ParsedMeal:
+    mentions: list[Mention] = []
+    is_exact = True
+    for phrase in split_phrases(read_words(text, catalog), catalog):
+        previous_food = mentions[-1].food if mentions else None
+        # The catalog can neither take the cheese off a burger nor rework a recipe.
+        alters_dish = phrase.link is Link.MADE_OF or (
+            phrase.link is Link.WITHOUT
+            and previous_food is not None
+            and previous_food.category in MIXED_DISHES
+        )
+        phrase_mentions, is_phrase_exact = read_mentions(phrase, catalog)
+        is_exact = is_exact and is_phrase_exact and not (previous_food and alters_dish)
+        mentions += phrase_mentions
+
+    combined = combine_mentions(mentions, catalog)
+    estimates = [_estimate_item(mention) for mention in combined]
+    return ParsedMeal(
+        items=tuple(item for item, _ in estimates),
+        is_exact=is_exact and bool(estimates) and all(is_known for _, is_known in estimates),
+        foods=tuple(dict.fromkeys(item.food for item in (*combined, *mentions) if item.food)),
+    )
+
+
+def _estimate_item(mention: Mention) -> tuple[EstimatedItem, bool]:
+    """Return the item for `mention`, and whether its weight is known for that food."""
+    if mention.food:
+        portion = resolve_portion(mention.food, mention)
+        nutrition = mention.food.nutrition_per_100_g * (portion.grams / 100)
+        if nutrition.kcal <= MAX_ITEM_KCAL and portion.grams <= MAX_ITEM_GRAMS:
+            item = EstimatedItem(mention.name, portion.label, portion.grams, nutrition)
+            return item, portion.is_exact
+    return EstimatedItem(mention.name, format_quantity(mention.quantity), None, None), False
