@@ -32,6 +32,14 @@ _DAY_PARTS = {
     "supper": _DINNER,
 }
 _MEAL_OFFSETS = {"before": timedelta(hours=-1), "after": timedelta(hours=1)}
+_TIME_UNITS = {
+    "minute": timedelta(minutes=1),
+    "min": timedelta(minutes=1),
+    "hour": timedelta(hours=1),
+    "day": timedelta(days=1),
+    "week": timedelta(weeks=1),
+}
+_COUNTS = {"half an": 0.5, "a": 1, "an": 1, **SMALL_NUMBERS}
 _NAMED_TIMES = {"noon": time(12), "midday": time(12), "midnight": time(0)}
 _WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 _COUNT_WORD = "|".join(word for word, value in SMALL_NUMBERS.items() if 1 <= value <= 12)
@@ -59,7 +67,8 @@ _PATTERNS = [
         rf"(?P<two_days>(?:the\s+)?day\s+before\s+yesterday){_PART_SUFFIX}?",
         rf"(?P<one_day>yesterday){_PART_SUFFIX}?",
         r"(?:late\s+)?(?P<one_day>last)\s+(?P<part>night|evening)",
-        rf"(?P<count>\d\d?|a|{_COUNT_WORD})\s+(?P<unit>day|week)s?\s+ago",
+        rf"(?<!\d[.,])(?P<count>\d\d?|half an|an?|{_COUNT_WORD})\s*"
+        rf"(?P<unit>{'|'.join(_TIME_UNITS)})s?\s+ago",
         rf"(?:on|(?P<last>last))\s+(?P<weekday>{_WEEKDAY}){_PART_SUFFIX}?(?!\s+roast)",
         rf"(?P<weekday>{_WEEKDAY})(?:{_PART_SUFFIX}|(?=\s*:|\s+at\s+\d))",
         r"(?:earlier\s+)?today",
@@ -101,8 +110,8 @@ def resolve_entry_time(text: str, written_at: datetime) -> datetime:
         is_origin = _EXCLUDED_PREFIX.search(hint.string, 0, hint.start())
         fields.setdefault("part", "" if is_origin else hint[0].lower())
 
-    days_ago = _count_days_ago(fields, written_at)
-    resolved = written_at - timedelta(days=days_ago)
+    elapsed = _read_elapsed_time(fields, written_at)
+    resolved, days_ago = written_at - elapsed, elapsed.days
     part = _DAY_PARTS.get(fields.get("part", ""))
     clock_time = _read_clock_time(fields, part, None if days_ago else written_at.hour)
     if clock_time is not None:
@@ -148,23 +157,21 @@ def _is_entry_time(match: re.Match[str]) -> bool:
     return not (_EXCLUDED_PREFIX.search(prefix) or (is_bare_number and _SET_PREFIX.search(prefix)))
 
 
-def _parse_count(word: str) -> int:
-    if word.isdigit():
-        return int(word)
-    return 1 if word == "a" else SMALL_NUMBERS[word]
+def _parse_count(word: str) -> float:
+    return int(word) if word.isdigit() else _COUNTS[word]
 
 
-def _count_days_ago(fields: dict[str, str], written_at: datetime) -> int:
+def _read_elapsed_time(fields: dict[str, str], written_at: datetime) -> timedelta:
     if "two_days" in fields:
-        return 2
+        return timedelta(days=2)
     if "one_day" in fields:
-        return 1
+        return timedelta(days=1)
     if "count" in fields:
-        return _parse_count(fields["count"]) * (7 if fields["unit"] == "week" else 1)
+        return _parse_count(fields["count"]) * _TIME_UNITS[fields["unit"]]
     if "weekday" in fields:
         days_ago = (written_at.weekday() - _WEEKDAYS.index(fields["weekday"])) % 7
-        return 7 if days_ago == 0 and "last" in fields else days_ago
-    return 0
+        return timedelta(days=7 if days_ago == 0 and "last" in fields else days_ago)
+    return timedelta()
 
 
 def _read_clock_time(
@@ -174,7 +181,7 @@ def _read_clock_time(
         return _NAMED_TIMES[fields["named_time"]]
     if "hour" not in fields:
         return None
-    hour = _parse_count(fields["hour"])
+    hour = int(_parse_count(fields["hour"]))
     if "meridiem" in fields:
         hour = hour % 12 + (12 if fields["meridiem"] == "p" else 0)
     elif hour <= 12 and not fields["hour"].startswith("0"):

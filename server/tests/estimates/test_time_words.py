@@ -66,6 +66,8 @@ def test_day_word_moves_the_entry_to_an_earlier_date(text, expected):
         ("coffee 8am", "12 08:00"),
         ("coffee at 08:15", "12 08:15"),
         ("13:05 sandwich", "12 13:05"),
+        ("an apple 2 hours ago", "12 19:40"),
+        ("an apple half an hour ago", "12 21:10"),
         ("sandwich at noon", "12 12:00"),
         ("toast at 12am", "12 00:00"),
         ("eggs at 8 this morning", "12 08:00"),
