@@ -1,0 +1,16 @@
+from typing import Literal
+from uuid import UUID
+
+from fastapi import UploadFile
+
+from dayleaf.entries.schemas import NoteText
+from dayleaf.schemas import LocalDate, LocalTime, Omittable, Schema
+
+
+class PhotoEntryCreate(Schema):
+    photo: UploadFile
+    id: Omittable[UUID] = None
+    note: Omittable[NoteText] = None
+    date: LocalDate
+    time: LocalTime
+    source: Literal["photo", "manual"] = "photo"

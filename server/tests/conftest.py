@@ -1,0 +1,130 @@
+"""Fixtures on real PostgreSQL and Redis, at the dev server's DATABASE_URL and REDIS_URL.
+
+Each run has a database of its own, and each test a Redis namespace. Requests really commit, so that
+locks and events behave as in production; the rows are deleted after each test.
+"""
+
+from uuid import uuid4
+
+import pytest
+import redis
+from httpx import ASGITransport, AsyncClient
+from sqlalchemy import delete, select
+
+from dayleaf.accounts.models import User
+from dayleaf.app import create_app
+from dayleaf.auth.models import SignInCode
+from dayleaf.database import parse_database_url
+from dayleaf.jobs.runner import JobRunner
+from dayleaf.services import Services
+from dayleaf.settings import Settings
+from dev.provisioning import drop_database, provision_storage
+from dev.sandbox_verifier import SandboxPurchaseVerifier
+from dev.settings import DevSettings
+from tests.support.api import sign_up
+from tests.support.fakes import FakeClock, FakeEstimator, FakeMailer
+
+pytest_plugins = ["tests.llm.model_server"]
+
+
+@pytest.fixture(scope="session")
+def run_settings():
+    url = parse_database_url(DevSettings().database_url).set(database=f"dayleaf_test_{uuid4().hex}")
+    settings = DevSettings(database_url=url.render_as_string(hide_password=False))
+    try:
+        provision_storage(settings)
+    except SystemExit as error:
+        pytest.exit(str(error), returncode=1)
+    yield settings
+    drop_database(settings)
+
+
+@pytest.fixture
+def setting_overrides():
+    """Override or parametrize this fixture to change settings."""
+    return {}
+
+
+@pytest.fixture
+def settings(run_settings, setting_overrides, tmp_path):
+    namespace = f"dayleaf-test-{uuid4().hex}"
+    values = run_settings.model_dump(include={"database_url", "redis_url", "secret_key"})
+    yield Settings(
+        **values | setting_overrides, redis_namespace=namespace, photo_directory=tmp_path / "photos"
+    )
+    with redis.Redis.from_url(run_settings.redis_url) as connection:
+        for key in connection.scan_iter(f"{namespace}:*", count=10_000):
+            connection.delete(key)
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def estimator():
+    return FakeEstimator()
+
+
+@pytest.fixture
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def services(clock, mailer):
+    return Services(clock=clock, mailer=mailer, purchase_verifier=SandboxPurchaseVerifier(clock))
+
+
+@pytest.fixture
+async def app(settings, services):
+    app = create_app(settings, services)
+    async with app.router.lifespan_context(app):
+        yield app
+        async with app.state.context.storage.session_factory.begin() as session:
+            await session.execute(delete(User))
+            await session.execute(delete(SignInCode))
+
+
+@pytest.fixture
+def storage(app):
+    return app.state.context.storage
+
+
+@pytest.fixture
+def create_client(app):
+    def create(address="127.0.0.1"):
+        return AsyncClient(transport=ASGITransport(app, client=(address, 1)), base_url="http://api")
+
+    return create
+
+
+@pytest.fixture
+def anonymous_client(create_client):
+    return create_client()
+
+
+@pytest.fixture
+async def client(create_client):
+    """A new free user in UTC, signed in."""
+    return await sign_up(create_client())
+
+
+@pytest.fixture
+async def other_client(create_client):
+    return await sign_up(create_client(), email="grace@example.com")
+
+
+@pytest.fixture
+def run_jobs(settings, storage, estimator, clock):
+    """Run every pending estimate in this task, as the worker would."""
+    runner = JobRunner(settings, storage, estimator, clock)
+
+    async def run():
+        async with storage.session_factory() as session:
+            user_ids = (await session.scalars(select(User.id))).all()
+        for user_id in user_ids:
+            await runner.run_user_jobs(user_id)
+
+    return run
