@@ -8,6 +8,7 @@ from dayleaf.billing.verifier import RejectingPurchaseVerifier
 from dayleaf.clock import get_system_time
 from dayleaf.estimates.factory import create_estimator
 from dayleaf.llm.client import LlmClient
+from dayleaf.llm.llm_assistant import LlmAssistant
 from dayleaf.logs import configure_logging
 from dayleaf.process import run_until_signal
 from dayleaf.services import Services
@@ -17,6 +18,7 @@ from dayleaf.worker import run_worker
 
 def create_services(settings: ProductionSettings) -> Services:
     return Services(
+        assistant=LlmAssistant(create_llm_client(settings)),
         clock=get_system_time,
         mailer=SmtpMailer(settings),
         purchase_verifier=RejectingPurchaseVerifier(),

@@ -12,6 +12,7 @@ from dayleaf.auth.rate_limiter import RateLimiter
 from dayleaf.auth.router import router as auth_router
 from dayleaf.billing.router import router as billing_router
 from dayleaf.body_limit import BodyLimitMiddleware
+from dayleaf.chat.router import router as chat_router
 from dayleaf.days.router import router as days_router
 from dayleaf.dependencies import AppContext, Session
 from dayleaf.entries.router import router as entries_router
@@ -26,11 +27,13 @@ from dayleaf.meals.router import router as meals_router
 from dayleaf.metrics.router import router as metrics_router
 from dayleaf.photos.router import MAX_UPLOAD_BYTES, UPLOAD_PATH
 from dayleaf.photos.router import router as photos_router
+from dayleaf.readings.router import router as readings_router
 from dayleaf.routines.router import router as routines_router
 from dayleaf.schemas import ErrorResponse
 from dayleaf.services import Services
 from dayleaf.settings import Settings
 from dayleaf.storage import open_storage
+from dayleaf.summaries.router import router as summaries_router
 
 MAX_JSON_BYTES = 2**20
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -47,6 +50,9 @@ ROUTERS = (
     habits_router,
     routines_router,
     health_router,
+    summaries_router,
+    readings_router,
+    chat_router,
     billing_router,
     exports_router,
     events_router,

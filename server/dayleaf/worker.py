@@ -17,6 +17,7 @@ from dayleaf.estimates.estimator import Estimator
 from dayleaf.jobs.maintenance import delete_expired_rows, enqueue_stalled_jobs
 from dayleaf.jobs.runner import JobRunner
 from dayleaf.jobs.service import ESTIMATE_TASK_NAME
+from dayleaf.llm.metering import refund_expired_calls
 from dayleaf.settings import Settings
 from dayleaf.storage import open_storage
 
@@ -53,6 +54,7 @@ async def _run_arq_worker(runner: JobRunner) -> None:
         functions=[func(run_user_jobs, name=ESTIMATE_TASK_NAME)],
         cron_jobs=[
             _create_cron_job(runner, enqueue_stalled_jobs, minute=None, second=sweep_seconds),
+            _create_cron_job(runner, refund_expired_calls, minute=None, second={0}),
             _create_cron_job(runner, delete_expired_rows, minute=0, second={0}),
         ],
         redis_pool=runner.storage.broker.redis,

@@ -2,14 +2,14 @@
 
 import argparse
 
-from dayleaf.estimates.catalog_estimator import CatalogEstimator
-from dayleaf.estimates.factory import create_estimator
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dayleaf.app import create_app, serve_app
 from dayleaf.clock import get_system_time
+from dayleaf.estimates.catalog_estimator import CatalogEstimator
 from dayleaf.estimates.estimator import Estimator
+from dayleaf.estimates.factory import create_estimator
 from dayleaf.estimates.foods.catalog import load_catalog
 from dayleaf.llm.client import LlmClient
 from dayleaf.logs import configure_logging
@@ -34,14 +34,14 @@ def create_dev_estimator(client: LlmClient | None) -> Estimator:
         return create_estimator(client)
     print(
         "LLM_BASE_URL and LLM_MODEL are not set: the food catalog estimates text, "
-        "and photos get a labelled sample.",
+        "photos get a labelled sample, and a stand-in assistant writes readings and chat replies.",
         flush=True,
     )
     return SamplePhotoEstimator(CatalogEstimator(load_catalog()))
 
 
-def create_dev_app(settings: DevSettings) -> FastAPI:
-    app = create_app(settings, create_dev_services())
+def create_dev_app(settings: DevSettings, client: LlmClient | None) -> FastAPI:
+    app = create_app(settings, create_dev_services(client))
     # The browser preview has another origin. Phones send no Origin, so production needs no CORS.
     app.add_middleware(
         CORSMiddleware,
@@ -66,7 +66,7 @@ def main() -> None:
     if process in ("all", "worker"):
         coroutines.append(run_worker(settings, create_dev_estimator(client), get_system_time))
     if process in ("all", "api"):
-        coroutines.append(serve_app(create_dev_app(settings), settings))
+        coroutines.append(serve_app(create_dev_app(settings, client), settings))
     run_until_signal(*coroutines)
 
 

@@ -21,6 +21,7 @@ from dayleaf.settings import Settings
 from dev.provisioning import drop_database, provision_storage
 from dev.sandbox_verifier import SandboxPurchaseVerifier
 from dev.settings import DevSettings
+from dev.template_assistant import TemplateAssistant
 from tests.support.api import sign_up
 from tests.support.fakes import FakeClock, FakeEstimator, FakeMailer
 
@@ -73,8 +74,18 @@ def mailer():
 
 
 @pytest.fixture
-def services(clock, mailer):
-    return Services(clock=clock, mailer=mailer, purchase_verifier=SandboxPurchaseVerifier(clock))
+def assistant():
+    return TemplateAssistant()
+
+
+@pytest.fixture
+def services(assistant, clock, mailer):
+    return Services(
+        assistant=assistant,
+        clock=clock,
+        mailer=mailer,
+        purchase_verifier=SandboxPurchaseVerifier(clock),
+    )
 
 
 @pytest.fixture

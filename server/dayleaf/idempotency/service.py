@@ -14,6 +14,8 @@ from dayleaf.dependencies import Now, Session
 from dayleaf.idempotency.models import IdempotencyRecord
 from dayleaf.schemas import Omittable
 
+IdempotencyKey = Annotated[Omittable[str], Header(alias="Idempotency-Key", max_length=255)]
+
 REPLAY_RESPONSES: dict[int | str, dict[str, Any]] = {
     204: {"description": "Replay of a write whose row has been deleted since"}
 }
@@ -48,7 +50,7 @@ async def begin_write(
     session: Session,
     user: LockedUser,
     now: Now,
-    key: Annotated[Omittable[str], Header(alias="Idempotency-Key", max_length=255)] = None,
+    key: IdempotencyKey = None,
 ) -> IdempotentWrite:
     if not key:
         return IdempotentWrite(session, None, is_replay=False)

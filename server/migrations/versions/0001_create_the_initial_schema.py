@@ -52,6 +52,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "date"),
     )
     op.create_table(
+        "assistant_calls",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "counter",
+            sa.Enum(
+                "parses",
+                "photos",
+                "chats",
+                "readings",
+                name="counter",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("request_key", sa.Text(), nullable=False),
+        sa.Column("credit_date", sa.Date(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "counter", "request_key"),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -66,6 +88,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index("ix_auth_sessions_user_id", "auth_sessions", ["user_id"])
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="chatrole", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("suggestions", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["reply_to_id"], ["chat_messages.id"]),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("reply_to_id"),
+    )
+    op.create_index(
+        "ix_chat_messages_user_id_sequence_number", "chat_messages", ["user_id", "sequence_number"]
+    )
     op.create_table(
         "daily_metrics",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -222,6 +267,27 @@ def upgrade() -> None:
     )
     op.create_index("ix_purchases_user_id", "purchases", ["user_id"])
     op.create_table(
+        "readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "week", "month", name="period", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("entries_digest", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_readings_user_id_period_start_date", "readings", ["user_id", "period", "start_date"]
+    )
+    op.create_table(
         "routines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -320,13 +386,16 @@ def downgrade() -> None:
     op.drop_table("estimate_jobs")
     op.drop_table("entry_items")
     op.drop_table("routines")
+    op.drop_table("readings")
     op.drop_table("purchases")
     op.drop_table("imported_workouts")
     op.drop_table("idempotency_records")
     op.drop_table("habits")
     op.drop_table("entries")
     op.drop_table("daily_metrics")
+    op.drop_table("chat_messages")
     op.drop_table("auth_sessions")
+    op.drop_table("assistant_calls")
     op.drop_table("ai_usage")
     op.drop_table("users")
     op.drop_table("sign_in_codes")

@@ -1,5 +1,6 @@
 """A local chat-completions server that returns scripted responses over real HTTP."""
 
+import asyncio
 import json
 import threading
 from dataclasses import dataclass, field
@@ -33,6 +34,7 @@ class ModelServer(ThreadingHTTPServer):
         super().__init__(("127.0.0.1", 0), CompletionHandler)
         self.requests = []
         self.responses = [HttpResponse(400)]
+        self.received = threading.Event()
         self.stopped = threading.Event()
         # While this event is cleared, requests are recorded but not answered.
         self.responding = threading.Event()
@@ -49,6 +51,9 @@ class ModelServer(ThreadingHTTPServer):
     def create_client(self, api_key="test-key", timeout_seconds=10):
         base_url = f"http://127.0.0.1:{self.server_port}/v1/"
         return LlmClient(base_url, "test-model", api_key, timeout_seconds)
+
+    async def wait_for_request(self):
+        assert await asyncio.to_thread(self.received.wait, timeout=30)
 
     def get_system_prompt(self):
         return self.requests[-1].body["messages"][0]["content"]
@@ -72,6 +77,7 @@ class CompletionHandler(BaseHTTPRequestHandler):
         self.server.requests.append(self)
         responses = self.server.responses
         response = responses.pop(0) if len(responses) > 1 else responses[0]
+        self.server.received.set()
         self.server.responding.wait()
         if response is NO_RESPONSE:
             self.server.stopped.wait()
