@@ -37,7 +37,7 @@ def read_number(tokens: Sequence[str], index: int) -> Number | None:
     The value is finite and not negative. A lone article is not a number, but "a couple" is.
     """
     first = _read_mixed_number(tokens, index)
-    if first is None or _get_token(tokens, first.end_index) not in RANGE_MARKS:
+    if first is None or get_token(tokens, first.end_index) not in RANGE_MARKS:
         return first
     second = _read_mixed_number(tokens, first.end_index + 1)
     if second is None:
@@ -67,7 +67,7 @@ def _read_mixed_number(tokens: Sequence[str], index: int) -> Number | None:
     whole = _read_product(tokens, index)
     if whole is None or whole.value < 1:
         return whole
-    following = _get_token(tokens, whole.end_index)
+    following = get_token(tokens, whole.end_index)
     if following == "and":
         fraction = _read_product(tokens, whole.end_index + 1)
     elif "/" in following:
@@ -85,9 +85,9 @@ def _read_product(tokens: Sequence[str], index: int) -> Number | None:
     if number is None:
         return None
     value, end_index = number
-    if _get_token(tokens, end_index) in ARTICLES and _get_token(tokens, end_index + 1) == "dozen":
+    if get_token(tokens, end_index) in ARTICLES and get_token(tokens, end_index + 1) == "dozen":
         end_index += 1
-    following = _get_token(tokens, end_index)
+    following = get_token(tokens, end_index)
     if following in PLURAL_FRACTIONS:
         return Number(value * PLURAL_FRACTIONS[following], end_index + 1)
     if following in FRACTIONS and value == 1:
@@ -101,7 +101,7 @@ def _read_product(tokens: Sequence[str], index: int) -> Number | None:
 
 def _add_remainder(tokens: Sequence[str], hundreds: Number) -> Number:
     """Add the "and fifty" of "two hundred and fifty"."""
-    index = hundreds.end_index + (_get_token(tokens, hundreds.end_index) == "and")
+    index = hundreds.end_index + (get_token(tokens, hundreds.end_index) == "and")
     remainder = _read_simple_number(tokens, index)
     if remainder is None or tokens[index] not in SMALL_NUMBERS | TENS:
         return hundreds
@@ -110,7 +110,7 @@ def _add_remainder(tokens: Sequence[str], hundreds: Number) -> Number:
 
 def _read_simple_number(tokens: Sequence[str], index: int) -> Number | None:
     """Read a numeral or a number word: "1.5", "a couple" or "twenty five"."""
-    token, following = _get_token(tokens, index), _get_token(tokens, index + 1)
+    token, following = get_token(tokens, index), get_token(tokens, index + 1)
     if token in ARTICLES and following in NUMBER_WORDS:
         return _read_simple_number(tokens, index + 1)
     if token in TENS and 0 < SMALL_NUMBERS.get(following, 0) < 10:
@@ -119,5 +119,5 @@ def _read_simple_number(tokens: Sequence[str], index: int) -> Number | None:
     return None if value is None else Number(value, index + 1)
 
 
-def _get_token(tokens: Sequence[str], index: int) -> str:
+def get_token(tokens: Sequence[str], index: int) -> str:
     return tokens[index] if index < len(tokens) else ""
