@@ -5,17 +5,19 @@ import re
 _REPLACEMENTS = [
     (re.compile(pattern, re.MULTILINE), replacement)
     for pattern, replacement in (
-        (r"\r|^ *```.*\n?|`", ""),  # code
+        (r"[^\S\n]+", " "),
+        (r"^ | $", ""),
+        (r"^```.*\n?|`", ""),  # code
         (r"<br ?/?>|</(?:p|li)>", "\n"),
         (r"</?[a-zA-Z][^<>]*>", ""),  # HTML tags
         (r"!?\[([^\[\]]*)\]\([^()]*\)", r"\1"),  # links and images
-        (r"^[ |:]*[-*_=]{3,}[-*_= |:]*$\n?", ""),  # rules and table dividers
-        (r"^ *\| *(.*?) *\| *$", r"- \1"),  # table rows
-        (r" +\| +", ", "),
-        (r"^ *> ?", ""),  # quotes
-        (r"^ *#{1,6} +\**(.*?)[*# ]*$", r"**\1**"),  # headings
-        (r"^[ \t]*[-*+\u2022] +", "- "),
-        (r"^[ \t]*(\d+)[.)] +", r"\1. "),
+        (r"^[-*_= |:]{3,}$\n?", ""),  # rules and table dividers
+        (r"^\| ?(.*?) ?\|$", r"- \1"),  # table rows
+        (r" \| ", ", "),
+        (r"^> ?", ""),  # quotes
+        (r"^#{1,6} (?:\*\*)?(.*?)(?:\*\*)?$", r"**\1**"),  # headings
+        (r"^[*+\u2022] ", "- "),
+        (r"^(\d+)\) ", r"\1. "),
         (r"\*{3}|__", "**"),
         (r"(?<![\w*])([*_])(?![\s*])([^*_\n]+)\1(?![\w*])", r"\2"),  # italics
         (r"~~", ""),
