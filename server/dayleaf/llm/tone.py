@@ -24,7 +24,7 @@ _MACRO = r"(?:protein|carbs?|carbohydrates?|fat)\b(?! (?:free|powder|bar|milk|mi
 _MACRO_UNIT = r"(?:g|grams?|oz|%|percent)"
 _LINK = r"(?:[ :(~]|\b(?:is|are|was|were|at|of|came|to|about|around|roughly|averaged?|total)\b)+"
 _NUTRITION_FIGURE = re.compile(
-    rf"(?:\d[\d,.]{0,8}k?|hundred|thousand) ?{_ENERGY}\b"
+    rf"(?:\d[\d,.]{{0,8}}k?|hundred|thousand) ?{_ENERGY}\b"
     rf"|\b{_ENERGY}{_LINK}\d+"
     rf"|\d{{1,4}} ?{_MACRO_UNIT} (?:of |from )?{_MACRO}"
     rf"|\b{_MACRO}{_LINK}[\d.,]+ ?{_MACRO_UNIT}(?!\w)"
