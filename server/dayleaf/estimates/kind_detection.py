@@ -15,7 +15,7 @@ from dayleaf.estimates.foods.tokens import tokenize
 _CONTEXT_CLAUSE = re.compile(
     r"\b(?:pre|post)[- ]\w+"
     r"|\b(?:after|before|while|whilst|during|in front of|(?:at|on) (?:the|my|our))\b"
-    r".*?(?=[,;:]\s|\b(?:i|had|ate|drank|and)\b|$)",
+    r".*?(?=[,;:]\s|\b(?:i|had|ate|drank|and|with)\b|$)",
     re.IGNORECASE,
 )
 _EATING_VERBS = {"ate", "eating", "drank", "drinking", "had", "snacked"}
@@ -39,8 +39,9 @@ def detect_kind(text: str, catalog: FoodCatalog) -> EntryKind:
     if sum_measures(measures, Dimension.KILOMETRES):
         return EntryKind.ACTIVITY
     # In "an hour at the gym" the context clause is the only evidence.
-    context_keywords = find_keywords(tokenize(text))
-    return _get_kind(context_keywords[0]) if context_keywords else EntryKind.FOOD
+    if context_keywords := find_keywords(tokenize(text)):
+        return _get_kind(context_keywords[0])
+    return EntryKind.LEISURE if measures else EntryKind.FOOD
 
 
 def strip_context_clauses(text: str, catalog: FoodCatalog) -> str:
@@ -61,15 +62,16 @@ def _is_food_subject(tokens: Sequence[str], keyword: Keyword, catalog: FoodCatal
     # Leisure has no energy figure to lose, so "watched a film and ate popcorn" is food.
     if keyword.activity_type is None and _EATING_VERBS.intersection(tokens):
         return _contains_food(tokens, catalog)
+    preceding = [token for token in tokens[: keyword.start_index] if token != "playing"]
+    following = tokens[keyword.end_index :]
+    is_one_word = keyword.end_index - keyword.start_index == 1
+    is_homonym = is_one_word and parse_meal(tokens[keyword.start_index], catalog).is_exact
     if find_measures(tokens):
-        return False
+        # "Squash for 40 minutes" is a sport, unless another food is beside it.
+        return is_homonym and _contains_food([*preceding, ",", *following], catalog)
     # A food before the keyword or in its noun phrase is the subject: "movie popcorn".
-    following = takewhile(lambda token: token not in _NOUN_PHRASE_ENDS, tokens[keyword.end_index :])
-    keyword_text = " ".join(tokens[keyword.start_index : keyword.end_index])
-    return (
-        _contains_food([*tokens[: keyword.start_index], *following], catalog)
-        or parse_meal(keyword_text, catalog).is_exact
-    )
+    noun_phrase = takewhile(lambda token: token not in _NOUN_PHRASE_ENDS, following)
+    return is_homonym or _contains_food([*preceding, *noun_phrase], catalog)
 
 
 def _contains_food(tokens: Sequence[str], catalog: FoodCatalog) -> bool:

@@ -22,6 +22,7 @@ _LEISURE_KEYWORDS = (
     "quiz", "studied", "studying", "duolingo", "chatted", "called", "phoned", "call with",
     "video call", "hung out", "met friends", "time with", "visited", "shopping", "fishing",
     "birdwatching", "stargazing", "train ride", "bus ride", "car ride", "ran errands", "drove",
+    "ice bath", "date night",
 )  # fmt: skip
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from enum import Enum, auto
 from typing import NamedTuple
 
-from dayleaf.estimates.foods.numbers import ARTICLES, Number, read_number
+from dayleaf.estimates.foods.numbers import ARTICLES, Number, get_token, read_number
 
 KM_PER_MILE = 1.609344
 
@@ -65,7 +65,7 @@ def _read_stopwatch_time(tokens: Sequence[str], index: int) -> Measure | None:
     value = int(match[1]) + int(match[2]) / 60 + int(match[3] or 0) / 3600
     if pace := _read_pace(tokens, Measure(Dimension.MINUTES, value, index, end_index)):
         return pace
-    if _get_token(tokens, end_index) == "pace":
+    if get_token(tokens, end_index) == "pace":
         return None
     # Workouts shorter than 5 minutes are rarely logged, so "1:45" is hours and minutes.
     is_hours = match[3] is not None or value < 5
@@ -77,7 +77,7 @@ def _read_measure(tokens: Sequence[str], index: int) -> Measure | None:
     if amount is None or amount.value == 0:
         return None
     value, end_index = amount.value, amount.end_index + 1
-    unit, following = _get_token(tokens, amount.end_index), _get_token(tokens, end_index)
+    unit, following = get_token(tokens, amount.end_index), get_token(tokens, end_index)
     if unit == "m":
         unit = "metres" if value >= _MIN_METRES else "minutes"
     if (unit, following) == ("km", "h"):
@@ -102,24 +102,24 @@ def _read_amount(tokens: Sequence[str], index: int) -> Number | None:
     if number is None:
         if tokens[index] == "hour" and index == 0:
             return Number(1, index)
-        is_one = tokens[index] in ARTICLES and _get_token(tokens, index + 1) != "second"
+        is_one = tokens[index] in ARTICLES and get_token(tokens, index + 1) != "second"
         return Number(1, index + 1) if is_one else None
     value, end_index = number
-    if _get_token(tokens, end_index) == "x" and (length := read_number(tokens, end_index + 1)):
+    if get_token(tokens, end_index) == "x" and (length := read_number(tokens, end_index + 1)):
         return Number(value * length.value, length.end_index)
-    if _get_token(tokens, end_index) == "of":
+    if get_token(tokens, end_index) == "of":
         end_index += 1
-    if value < 1 and _get_token(tokens, end_index) in ARTICLES:
+    if value < 1 and get_token(tokens, end_index) in ARTICLES:
         end_index += 1
     return Number(value, end_index)
 
 
 def _add_hour_remainder(tokens: Sequence[str], hours: Measure) -> Measure:
     """Extend `hours` by the "and a half" of "an hour and a half" or the "30" of "1h30"."""
-    has_conjunction = _get_token(tokens, hours.end_index) == "and"
+    has_conjunction = get_token(tokens, hours.end_index) == "and"
     index = hours.end_index + has_conjunction
     remainder = read_number(tokens, index)
-    if remainder is None or _get_token(tokens, remainder.end_index) in _UNITS:
+    if remainder is None or get_token(tokens, remainder.end_index) in _UNITS:
         return hours
     minutes = remainder.value * 60 if has_conjunction else remainder.value
     if minutes >= 60:
@@ -129,12 +129,8 @@ def _add_hour_remainder(tokens: Sequence[str], hours: Measure) -> Measure:
 
 def _read_pace(tokens: Sequence[str], duration: Measure) -> Measure | None:
     """Read `duration` as a pace if a distance unit follows; the tokenizer drops the slash."""
-    index = duration.end_index + (_get_token(tokens, duration.end_index) == "per")
-    if _get_token(tokens, index) not in _KM_PER_UNIT:
+    index = duration.end_index + (get_token(tokens, duration.end_index) == "per")
+    if get_token(tokens, index) not in _KM_PER_UNIT:
         return None
     pace = duration.value / _KM_PER_UNIT[tokens[index]]
     return Measure(Dimension.MINUTES_PER_KM, pace, duration.start_index, index + 1)
-
-
-def _get_token(tokens: Sequence[str], index: int) -> str:
-    return tokens[index] if index < len(tokens) else ""
