@@ -131,7 +131,8 @@ def _select_recipe(facts: ChatFacts, tags: list[str]) -> Recipe:
 
 
 def _is_mentioned(recipe: Recipe, message: str) -> bool:
-    return any(word in message.lower() for word in set(recipe.name.split()) - {"a", "and", "with"})
+    words = re.findall(r"[a-z]{4,}", " ".join([recipe.name, *recipe.ingredients]).lower())
+    return any(word in message.lower() for word in words if word != "with")
 
 
 def _find_offered_recipes(facts: ChatFacts) -> list[Recipe]:

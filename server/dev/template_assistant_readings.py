@@ -7,7 +7,7 @@ from dayleaf.llm.facts import Comparison, DayFacts, DayReadingFacts, Figures, Pe
 from dayleaf.llm.tone import find_banned_phrases
 
 MAX_QUOTE_LENGTH = 60
-MAX_QUOTE_COUNT = 3
+MAX_QUOTE_COUNT = 4
 
 _COUNT_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 _FIGURE_TEMPLATES = {
@@ -56,7 +56,7 @@ def write_period_reading(facts: PeriodReadingFacts, random: Random) -> str:
 def describe_day(day: DayFacts, hide_calories: bool, random: Random) -> str:
     templates = {
         "food": ["On the table: {}.", "The day's food included {}."],
-        "activity": ["You got moving with {}.", "There was movement in it: {}."],
+        "activity": ["You got moving with {}.", "You were active too: {}."],
         "leisure": ["You kept some time for yourself: {}.", "There was room to unwind: {}."],
     }
     sentences = []

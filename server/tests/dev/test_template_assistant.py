@@ -24,6 +24,7 @@ async def test_verdict_question_gets_a_description_of_the_day(client):
         ("How much insulin for this?", "doctor"),
         ("Give me a diet to lose weight", "don't set targets"),
         ("Something vegan tonight", "**chickpea and coconut curry**"),
+        ("What can I make with eggs?", "omelette"),
         ("Who won the cup?", "I can suggest a meal"),
     ],
 )
