@@ -74,6 +74,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         webhooks=webhooks,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
+        # These records would carry exception messages to an OpenTelemetry exporter.
+        telemetry={"logs": False},
         docs_url=None,
         redoc_url=None,
     )

@@ -13,6 +13,8 @@ from dayleaf.errors import NotFoundError
 from dayleaf.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Without it, a query to a host that has vanished waits for about 15 minutes of TCP retries.
+TCP_USER_TIMEOUT_MS = 10_000
 CONNECTION_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
@@ -54,7 +56,11 @@ def create_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
+            "client_encoding": "utf8",
+        },
     )
 
 

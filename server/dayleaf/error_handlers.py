@@ -45,8 +45,10 @@ async def _handle_validation_error(_: Request, error: RequestValidationError) ->
 
 
 async def _handle_http_error(_: Request, error: HTTPException) -> Response:
-    code = CODE_BY_STATUS.get(error.status_code, "validation")
-    return _build_response(error.status_code, code, error.detail, error.headers)
+    if code := CODE_BY_STATUS.get(error.status_code):
+        return _build_response(error.status_code, code, error.detail, error.headers)
+    # The framework's only other error is a body that it cannot parse.
+    return _build_response(422, "validation", f"body: {error.detail}")
 
 
 async def _handle_replay_of_deleted_row(_: Request, __: Exception) -> Response:

@@ -11,6 +11,11 @@ class RedactingFormatter(logging.Formatter):
     Messages quote data: PostgreSQL's the failing row, pydantic's the input value.
     """
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Another handler's formatter may have cached the full traceback on the record.
+        record.exc_text = None
+        return super().format(record)
+
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         lines = []
         error: traceback.TracebackException | None = traceback.TracebackException(*exc_info)
@@ -23,7 +28,7 @@ class RedactingFormatter(logging.Formatter):
 
 def configure_logging() -> None:
     handler = logging.StreamHandler()
-    handler.setFormatter(RedactingFormatter("%(asctime)s %(levelname)s %(name)s: %(message)s"))
+    handler.setFormatter(RedactingFormatter("%(asctime)s %(levelname)s %(message)s"))
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
     for name in ("dayleaf", "uvicorn"):
         logging.getLogger(name).setLevel(logging.INFO)

@@ -45,13 +45,16 @@ class Settings(DatabaseSettings):
     code_rate_limit: RateLimit = "5/15 minutes;20/day"
 
 
-class ProductionSettings(Settings):
+class SmtpSettings(BaseSettings):
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: str | None = Field(default=None, repr=False)
-    smtp_sender: str
+    smtp_sender: str = Field(pattern="@")
+
+
+class ProductionSettings(SmtpSettings, Settings):
     llm_base_url: str = Field(pattern=r"^https?://")
     llm_model: str
 

@@ -25,7 +25,7 @@ from dev.template_assistant import TemplateAssistant
 from tests.support.api import sign_up
 from tests.support.fakes import FakeClock, FakeEstimator, FakeMailer
 
-pytest_plugins = ["tests.llm.model_server"]
+pytest_plugins = ["tests.llm.model_server", "tests.support.live_server"]
 
 
 @pytest.fixture(scope="session")

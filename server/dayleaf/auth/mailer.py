@@ -7,7 +7,7 @@ from typing import Protocol
 import aiosmtplib
 
 from dayleaf.errors import UnavailableError
-from dayleaf.settings import ProductionSettings
+from dayleaf.settings import SmtpSettings
 
 logger = logging.getLogger(__name__)
 
@@ -21,7 +21,7 @@ class Mailer(Protocol):
 
 @dataclass(frozen=True)
 class SmtpMailer:
-    settings: ProductionSettings
+    settings: SmtpSettings
 
     async def send_message(self, recipient: str, subject: str, body: str) -> None:
         message = EmailMessage()

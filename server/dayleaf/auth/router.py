@@ -35,8 +35,10 @@ async def log_in(
 ) -> SessionResponse:
     await context.rate_limiter.count_attempt(RateLimitScope.LOGIN, body.email)
     user = await passwords.authenticate_password(session, body)
+    response = await open_auth_session(session, context.settings, user, SignInMethod.PASSWORD, now)
+    await session.commit()
     await context.rate_limiter.reset_attempts(RateLimitScope.LOGIN, body.email)
-    return await open_auth_session(session, context.settings, user, SignInMethod.PASSWORD, now)
+    return response
 
 
 @router.post("/auth/code/request", status_code=204, dependencies=[ADDRESS_LIMIT])
@@ -69,4 +71,5 @@ async def change_password(
     email = auth_session.user.email
     await context.rate_limiter.count_attempt(RateLimitScope.PASSWORD_CHANGE, email)
     await passwords.change_password(session, auth_session, body, now)
+    await session.commit()
     await context.rate_limiter.reset_attempts(RateLimitScope.LOGIN, email)

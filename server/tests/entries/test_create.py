@@ -9,7 +9,7 @@ from tests.support.api import (
     get_day,
     get_only_entry,
     get_usage,
-    read_error,
+    read_validation_message,
     sign_up,
 )
 
@@ -88,6 +88,5 @@ async def test_the_longest_text_is_stored_in_any_script(client):
 async def test_invalid_input_is_refused_with_its_field_and_bound(client, fields, expected_message):
     response = await client.post("/entries", json=build_entry(**fields))
 
-    assert read_error(response) == (422, "validation")
-    assert response.json()["message"].startswith(expected_message)
+    assert read_validation_message(response).startswith(expected_message)
     assert (await get_day(client))["entries"] == []

@@ -19,8 +19,14 @@ def read_error(response):
     return response.status_code, response.json()["code"]
 
 
-def build_auth_header(token):
-    return {"Authorization": f"Bearer {token}"}
+def read_validation_message(response):
+    assert read_error(response) == (422, "validation")
+    return response.json()["message"]
+
+
+def use_session(client, session_response):
+    client.headers["Authorization"] = f"Bearer {read_json(session_response)['token']}"
+    return client
 
 
 def build_signup(**fields):
@@ -84,10 +90,7 @@ def encode_image(image=None, image_format="JPEG", **options):
 
 
 async def sign_up(client, **fields):
-    """Create an account and make `client` send its token."""
-    session = read_json(await client.post("/auth/signup", json=build_signup(**fields)))
-    client.headers.update(build_auth_header(session["token"]))
-    return client
+    return use_session(client, await client.post("/auth/signup", json=build_signup(**fields)))
 
 
 async def get_account(client):
@@ -155,3 +158,17 @@ async def import_health_data(client, workouts=(), days=()):
 async def purchase_premium(client, **fields):
     body = {"productId": "premium_monthly", "receipt": f"sandbox:{uuid4()}"} | fields
     return read_json(await client.post("/billing/purchases", json=body))
+
+
+async def request_estimate(client, entry):
+    return read_json(await client.post(f"/entries/{entry['id']}/estimate"))
+
+
+async def post_login(client, **fields):
+    """Return the response, whatever its status."""
+    return await client.post("/auth/login", json={"email": EMAIL, "password": PASSWORD} | fields)
+
+
+async def log_in(client):
+    """Open another session of the default account on `client`."""
+    return use_session(client, await post_login(client))

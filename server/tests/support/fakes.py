@@ -15,6 +15,10 @@ EGGS_AND_TOAST = Estimate(
 )
 
 
+def build_meal_estimate(**nutrition):
+    return Estimate(EntryKind.FOOD, (EstimatedItem("Wrap", "1", 250, Nutrition(**nutrition)),))
+
+
 class FakeClock:
     def __init__(self):
         self.now = datetime(2027, 1, 12, 12, 0, tzinfo=UTC)
