@@ -1,0 +1,103 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { applyMutation } from '@/store/apply-mutation';
+import { replaceEntry } from '@/store/entry-reducers';
+import type { Journal } from '@/store/journal';
+import type { Mutation, QueuedMutation, RejectedMutation } from '@/store/mutations';
+
+export type JournalData = {
+  /** What the server is known to hold. */
+  snapshot: Journal;
+  queue: QueuedMutation[];
+  rejected: RejectedMutation[];
+};
+
+export type JournalState = JournalData & {
+  /** `snapshot` with `queue` applied: what every screen shows. */
+  journal: Journal;
+  enqueue: (queued: QueuedMutation) => void;
+  acknowledge: (queued: QueuedMutation) => void;
+  replace: (queued: QueuedMutation) => void;
+  reject: (id: string, reason: string) => void;
+  /** Removes a mutation from `queue` and `rejected`. */
+  discard: (id: string) => void;
+  updateSnapshot: (update: (snapshot: Journal) => Journal) => void;
+};
+
+export type JournalStore = StoreApi<JournalState>;
+
+function applyQueue({ snapshot, queue }: JournalData): Journal {
+  return queue.reduce((journal, { mutation }) => applyMutation(journal, mutation), snapshot);
+}
+
+/** A day's step count only grows, so a queued count is redundant once a higher one follows it. */
+function isSuperseded(earlier: Mutation, later: Mutation): boolean {
+  return (
+    earlier.type === 'setSteps' &&
+    later.type === 'setSteps' &&
+    earlier.date === later.date &&
+    earlier.steps <= later.steps
+  );
+}
+
+function foldMutation(snapshot: Journal, mutation: Mutation): Journal {
+  const folded = applyMutation(snapshot, mutation);
+  if (mutation.type !== 'createPhotoEntry') return folded;
+  // The local file is deleted once the server has the photo.
+  return replaceEntry(folded, mutation.entry.id, (entry) => ({
+    ...entry,
+    localPhotoId: undefined,
+  }));
+}
+
+export function createJournalStore(initialData: JournalData): JournalStore {
+  return createStore<JournalState>((set, get) => {
+    function commit(changes: Partial<JournalData>): void {
+      set({ ...changes, journal: applyQueue({ ...get(), ...changes }) });
+    }
+
+    function omitMutation(id: string): Pick<JournalData, 'queue' | 'rejected'> {
+      const { queue, rejected } = get();
+      return {
+        queue: queue.filter((other) => other.id !== id),
+        rejected: rejected.filter((other) => other.id !== id),
+      };
+    }
+
+    return {
+      ...initialData,
+      journal: applyQueue(initialData),
+
+      enqueue({ id, mutation }) {
+        const { queue, rejected } = omitMutation(id);
+        set({
+          queue: [
+            ...queue.filter((earlier) => !isSuperseded(earlier.mutation, mutation)),
+            { id, mutation },
+          ],
+          rejected,
+          // Applying only the new mutation keeps a tap equally fast behind a long offline queue.
+          journal: applyMutation(get().journal, mutation),
+        });
+      },
+
+      acknowledge({ id, mutation }) {
+        commit({ ...omitMutation(id), snapshot: foldMutation(get().snapshot, mutation) });
+      },
+
+      replace(queued) {
+        commit({ queue: get().queue.map((other) => (other.id === queued.id ? queued : other)) });
+      },
+
+      reject(id, reason) {
+        const queued = get().queue.find((other) => other.id === id);
+        const { queue, rejected } = omitMutation(id);
+        if (queued) commit({ queue, rejected: [...rejected, { ...queued, reason }] });
+      },
+
+      discard: (id) => commit(omitMutation(id)),
+
+      updateSnapshot: (update) => commit({ snapshot: update(get().snapshot) }),
+    };
+  });
+}
