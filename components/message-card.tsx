@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
+
+type Props = PropsWithChildren<{ illustration: ReactNode; title: string; message: string }>;
+
+/** An empty, offline, error or limit state. `children` are the actions that it offers. */
+export function MessageCard({ illustration, title, message, children }: Props): ReactElement {
+  return (
+    <Card variant="main" style={styles.card}>
+      {illustration}
+      <Text role="heading" variant="heading" centered style={styles.spaced}>
+        {title}
+      </Text>
+      <Text color="textMuted" centered>
+        {message}
+      </Text>
+      {children && (
+        <Row justify="center" wrap style={styles.spaced}>
+          {children}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+  spaced: { alignSelf: 'stretch', marginTop: spacing.xs },
+});
