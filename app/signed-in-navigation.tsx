@@ -1,0 +1,48 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+
+import { TabNavigator } from '@/app/tab-navigator';
+import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
+import { useJournal } from '@/hooks/use-journal';
+import { useTheme } from '@/hooks/use-theme';
+
+function useIsOnboarded(): boolean {
+  return useJournal(({ account }) => account.aiConsentAccepted);
+}
+
+function useNeedsOnboarding(): boolean {
+  return !useIsOnboarded();
+}
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    Onboarding: { if: useNeedsOnboarding, screens: { Onboarding: OnboardingScreen } },
+    Journal: {
+      if: useIsOnboarded,
+      screens: {
+        Tabs: TabNavigator,
+      },
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+// Route names and parameters are inferred from the screens above, for every `useNavigation`.
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends RootStackType {}
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+export function SignedInNavigation(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors } }),
+    [colors, isDark],
+  );
+  return <Navigation theme={theme} />;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { IconTile } from '@/components/icon-tile';
+import { Logo } from '@/components/logo';
+import { MacroLegend } from '@/components/macro-legend';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { spacing } from '@/constants/theme';
+import { EntrySummary } from '@/features/entries/entry-summary';
+
+const EXAMPLE_NUTRITION = { kcal: 222, proteinG: 15, carbsG: 15, fatG: 11 };
+
+// Below this height the example would push the form off the first screen.
+const MIN_HEIGHT_FOR_EXAMPLE = 800;
+
+export function WelcomeHero(): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = height / fontScale >= MIN_HEIGHT_FOR_EXAMPLE;
+  return (
+    <View style={hasRoom ? styles.hero : styles.compactHero}>
+      <Row gap="md">
+        <Logo />
+        <Text variant="heading">Dayleaf</Text>
+      </Row>
+      <Text role="heading" variant={hasRoom ? 'display' : 'title'}>
+        Your day, in{'\n'}
+        <Text variant={hasRoom ? 'display' : 'title'} color="primary">
+          your own words.
+        </Text>
+      </Text>
+      {hasRoom && (
+        <Card aria-hidden style={styles.example}>
+          <EntrySummary
+            leading={<IconTile icon="sunny" accent="amber" />}
+            time="08:10"
+            title="two eggs and toast"
+            badge={<Badge label={`${EXAMPLE_NUTRITION.kcal} kcal`} />}
+          >
+            <MacroLegend nutrition={EXAMPLE_NUTRITION} compact />
+          </EntrySummary>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  compactHero: { gap: spacing.md },
+  example: { marginHorizontal: spacing.sm, transform: [{ rotate: '-2deg' }] },
+});

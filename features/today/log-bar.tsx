@@ -1,0 +1,85 @@
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import { Composer } from '@/components/composer';
+import { SegmentedControl } from '@/components/segmented-control';
+import { ENTRY_KINDS } from '@/features/entries/entry-kinds';
+import { useExpansion } from '@/features/today/use-expansion';
+import { type KindChoice, useLogForm } from '@/features/today/use-log-form';
+
+const AUTO_CHOICE = { value: 'auto', label: 'Auto' } as const;
+const KIND_CHOICES = [AUTO_CHOICE, ...ENTRY_KINDS];
+
+// Below this width the full placeholder would wrap.
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 385;
+
+export function LogBar({ date }: { date: string }): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const form = useLogForm(date);
+  const { isExpanded, handleFocus, handleBlur, collapse } = useExpansion();
+  const { label: kindLabel } = KIND_CHOICES.find(({ value }) => value === form.kind) ?? AUTO_CHOICE;
+
+  function focusInput(): void {
+    inputRef.current?.focus();
+  }
+
+  function selectKind(kind: KindChoice): void {
+    form.setKind(kind);
+    focusInput();
+  }
+
+  function sendEntry(): void {
+    if (form.submitForm()) collapse();
+  }
+
+  return (
+    <View onFocus={isExpanded ? handleFocus : undefined} onBlur={handleBlur}>
+      <Composer
+        ref={inputRef}
+        label="What did you eat or do?"
+        placeholder={
+          isExpanded || width / fontScale >= MIN_WIDTH_FOR_FULL_PLACEHOLDER
+            ? 'What did you eat or do?'
+            : 'Log your day'
+        }
+        sendLabel="Send"
+        value={form.text}
+        error={form.error}
+        autoCapitalize="none"
+        onChangeText={form.setText}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        onSend={sendEntry}
+        header={
+          isExpanded && (
+            <SegmentedControl
+              label="Type of entry"
+              segments={KIND_CHOICES}
+              value={form.kind}
+              onChange={selectKind}
+            />
+          )
+        }
+        trailing={
+          !isExpanded && (
+            <Chip
+              aria-label={`Type of entry: ${kindLabel}`}
+              label={kindLabel}
+              icon="chevron-down"
+              variant="tinted"
+              compact
+              onPress={focusInput}
+              style={styles.kindChip}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  kindChip: { flexDirection: 'row-reverse', gap: 2, paddingRight: 7 },
+});
