@@ -1,0 +1,8 @@
+// E2E_PORT selects the ports and the database, so that several runs can share a machine.
+export const API_PORT = Number(process.env.E2E_PORT ?? 8010);
+export const PREVIEW_PORT = API_PORT + 1;
+export const API_URL = `http://localhost:${API_PORT}`;
+export const DATABASE_NAME = `dayleaf_e2e_${API_PORT}`;
+
+/** The dev server's output, which includes the e-mails that it would send. */
+export const SERVER_LOG_PATH = 'test-results/server.log';

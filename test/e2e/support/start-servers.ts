@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, openSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+import { API_PORT, API_URL, DATABASE_NAME, PREVIEW_PORT, SERVER_LOG_PATH } from './addresses';
+
+function getDatabaseUrl() {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost:5432');
+  url.pathname = DATABASE_NAME;
+  return url.href;
+}
+
+function waitForUrl(url: string) {
+  return expect(
+    async () => expect((await fetch(url)).ok).toBe(true),
+    `${url} answers; see ${SERVER_LOG_PATH}`,
+  ).toPass({ timeout: 90_000 });
+}
+
+/** Starts the dev server on a database of its own, and serves the exported preview. */
+export default async function startServers() {
+  mkdirSync(dirname(SERVER_LOG_PATH), { recursive: true });
+  const logFile = openSync(SERVER_LOG_PATH, 'w');
+  const env = {
+    ...process.env,
+    PORT: String(API_PORT),
+    DATABASE_URL: getDatabaseUrl(),
+    LLM_BASE_URL: undefined,
+    LLM_MODEL: undefined,
+  };
+  const servers = [
+    spawn('npm', ['run', 'dev:server'], {
+      env,
+      detached: true,
+      stdio: ['ignore', logFile, logFile],
+    }),
+    spawn('npx', ['sirv', 'dev/dist', '--port', String(PREVIEW_PORT)], {
+      detached: true,
+      stdio: 'ignore',
+    }),
+  ];
+
+  async function stopServers() {
+    for (const server of servers.filter(({ exitCode }) => exitCode === null)) {
+      // A negative pid addresses the process group, which includes npm's children.
+      process.kill(-server.pid!);
+      await once(server, 'exit');
+    }
+  }
+
+  try {
+    await waitForUrl(`${API_URL}/healthz`);
+    await waitForUrl(`http://localhost:${PREVIEW_PORT}`);
+  } catch (error) {
+    await stopServers();
+    throw error;
+  }
+  return stopServers;
+}
