@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import signal
 from collections.abc import Coroutine
 from contextlib import suppress
@@ -22,4 +23,6 @@ def run_until_signal(*coroutines: Coroutine[Any, Any, None]) -> None:
         with suppress(asyncio.CancelledError):
             await tasks
 
+    # Modules and the food catalog live until exit. Frozen, they add nothing to collection pauses.
+    gc.freeze()
     uvloop.run(run_all())

@@ -1,6 +1,7 @@
 """The dev entry point: `python -m dev` runs the API and the worker in one process."""
 
 import argparse
+import asyncio
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -16,6 +17,7 @@ from dayleaf.logs import configure_logging
 from dayleaf.process import run_until_signal
 from dayleaf.settings import load_settings
 from dayleaf.worker import run_worker
+from dev.demo_account import seed_demo_account
 from dev.provisioning import provision_storage
 from dev.sample_photo_estimator import SamplePhotoEstimator
 from dev.services import create_dev_services
@@ -63,6 +65,8 @@ def main() -> None:
 
     client = create_llm_client(settings)
     coroutines = []
+    if process == "all":
+        asyncio.run(seed_demo_account(settings, get_system_time().astimezone()))
     if process in ("all", "worker"):
         coroutines.append(run_worker(settings, create_dev_estimator(client), get_system_time))
     if process in ("all", "api"):

@@ -1,11 +1,12 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.days.schemas import DayResponse, DayTotals, MovedEntry
 from dayleaf.entries.models import Entry
+from dayleaf.entries.queries import select_timeline
 from dayleaf.entries.schemas import EntryResponse
 from dayleaf.habits.service import list_habit_checks
 from dayleaf.metrics.schemas import MetricsResponse
@@ -14,9 +15,9 @@ from dayleaf.metrics.service import get_metrics
 
 async def get_day(session: AsyncSession, user_id: UUID, date: dt.date) -> DayResponse:
     result = await session.scalars(
-        select(Entry)
-        .where(Entry.user_id == user_id, or_(Entry.date == date, Entry.moved_from_date == date))
-        .order_by(Entry.time, Entry.sequence_number)
+        select_timeline().where(
+            Entry.user_id == user_id, or_(Entry.date == date, Entry.moved_from_date == date)
+        )
     )
     rows = result.unique().all()
     entries = [EntryResponse.model_validate(row) for row in rows if row.date == date]
