@@ -65,8 +65,9 @@ class FoodCatalog:
         self._terms_by_first_stem: dict[str, list[Term]] = defaultdict(list)
         for term in self._terms.values():
             self._terms_by_first_stem[term.stems[0]].append(term)
+        lookalikes = map(get_stems, load_word_list("lookalikes"))
         self.known_stems = frozenset(load_synonyms()).union(
-            *self._terms, *UNITS_BY_STEMS, *SIZES_BY_STEMS
+            *self._terms, *UNITS_BY_STEMS, *SIZES_BY_STEMS, *lookalikes
         )
         self._stems_by_initial: dict[str, list[str]] = defaultdict(list)
         for stem in sorted(self.known_stems):

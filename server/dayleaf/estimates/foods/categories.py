@@ -53,6 +53,7 @@ FLAVORED_PRODUCTS = BEVERAGES | {
     Category.CEREALS,
     Category.CONDIMENTS,
     Category.DESSERTS,
+    Category.MILKS,
     Category.SNACKS,
     Category.SWEETS,
     Category.YOGURTS,

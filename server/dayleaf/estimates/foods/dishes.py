@@ -1,4 +1,4 @@
-"""Step 5: relates a dish to the foods listed with it, so that nothing is counted twice."""
+"""Step 6: relates a dish to the foods listed with it, so that nothing is counted twice."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
@@ -7,24 +7,45 @@ from dayleaf.estimates.foods.catalog import Food, FoodCatalog
 from dayleaf.estimates.foods.categories import FILLINGS, INGREDIENTS, MIXED_DISHES, Category
 from dayleaf.estimates.foods.mentions import Mention
 from dayleaf.estimates.foods.phrases import Link
+from dayleaf.estimates.foods.quantities import Quantity
+
+PROTEINS = frozenset({Category.CHEESES, Category.MEATS, Category.SEAFOOD})
+VARIANT_INGREDIENTS = {
+    Category.DISHES: PROTEINS,
+    Category.HOT_DRINKS: frozenset({Category.MILKS}),
+    Category.SALADS: PROTEINS,
+    Category.SANDWICHES: PROTEINS,
+}
 
 
 def combine_mentions(mentions: Sequence[Mention], catalog: FoodCatalog) -> list[Mention]:
     combined = [
         mention
-        for dish, *additions in _group_by_dish(mentions)
+        for dish, *additions in _group_by_dish(_remove_back_references(mentions))
         for mention in _combine_group(dish, additions, catalog)
     ]
     return list(_mark_splashes(combined))
+
+
+def _remove_back_references(mentions: Sequence[Mention]) -> list[Mention]:
+    """Count one porridge in "porridge, and I put honey in the porridge"."""
+    return [
+        mention
+        for index, mention in enumerate(mentions)
+        if mention.link not in (Link.CONTEXT, Link.WITH, Link.ON)
+        or mention.quantity.is_stated
+        or mention.category in (None, *FILLINGS, Category.MILKS)
+        or all(earlier.food is not mention.food for earlier in mentions[:index])
+    ]
 
 
 def _group_by_dish(mentions: Sequence[Mention]) -> list[list[Mention]]:
     """Group "toast with butter and jam" as one dish followed by its additions."""
     groups: list[list[Mention]] = []
     for mention in mentions:
-        continues_list = mention.link is Link.AND and bool(groups) and len(groups[-1]) > 1
-        is_addition = mention.link in (Link.WITH, Link.MADE_OF) or continues_list
-        is_dish = _get_category(mention) in MIXED_DISHES | {Category.HOT_DRINKS, Category.SMOOTHIES}
+        continues_list = mention.link in (Link.COMMA, Link.AND) and bool(groups and groups[-1][1:])
+        is_addition = mention.link in (Link.WITH, Link.ON, Link.MADE_OF) or continues_list
+        is_dish = mention.category in MIXED_DISHES | {Category.HOT_DRINKS, Category.SMOOTHIES}
         if groups and is_addition and (mention.link is Link.MADE_OF or not is_dish):
             groups[-1].append(mention)
         else:
@@ -33,15 +54,17 @@ def _group_by_dish(mentions: Sequence[Mention]) -> list[list[Mention]]:
 
 
 def _combine_group(dish: Mention, additions: list[Mention], catalog: FoodCatalog) -> list[Mention]:
-    if dish.food is None or not additions:
-        return [dish, *additions]
+    if not additions:
+        return [dish]
     first = additions[0]
+    if dish.food is None:  # "my usual: rice and beans" explains the unknown name.
+        return additions if first.link is Link.MADE_OF and first.food else [dish, *additions]
     is_recipe = first.link is Link.MADE_OF or dish.food.category is Category.SMOOTHIES
     is_mixed = dish.food.category in MIXED_DISHES | {Category.SMOOTHIES}
 
     base = catalog.find_food(dish.food.base_name)
     if base:
-        has_fillings = is_recipe or _get_category(first) in FILLINGS | {base.category}
+        has_fillings = is_recipe or first.category in FILLINGS | {base.category}
         if has_fillings and dish.quantity.unit is None:
             return _build_from_base(dish, base, additions)
     elif variant := _find_variant(dish, first, catalog):
@@ -53,36 +76,44 @@ def _combine_group(dish: Mention, additions: list[Mention], catalog: FoodCatalog
         additions = [
             addition
             for addition in additions
-            if addition.quantity.is_stated or _get_category(addition) not in INGREDIENTS
+            if addition.quantity.is_stated or addition.category not in INGREDIENTS
         ]
     if dish.food.category is Category.SANDWICHES:  # ham sandwich on rye
-        additions = [item for item in additions if _get_category(item) is not Category.BREADS]
+        additions = [
+            item
+            for item in additions
+            if item.category is not Category.BREADS or not (is_recipe or item.link is Link.ON)
+        ]
     return [dish, *(replace(addition, default_measure="topping") for addition in additions)]
 
 
 def _find_variant(dish: Mention, addition: Mention, catalog: FoodCatalog) -> Mention | None:
     """Read "pizza with pepperoni" as "pepperoni pizza", if the catalog has that food."""
-    category = _get_category(dish)
-    if addition.quantity.is_stated or category not in MIXED_DISHES | {Category.HOT_DRINKS}:
+    if dish.match is None or addition.match is None or addition.quantity.is_stated:
         return None
-    term = catalog.find_term(addition.stems + dish.stems) if addition.food else None
+    category = dish.match.food.category
+    if addition.match.food.category not in VARIANT_INGREDIENTS.get(category, ()):
+        return None
+    term = catalog.find_term(addition.match.term.stems + dish.match.term.stems)
     if term is None or term.food is None or term.food.category is not category:
         return None
-    return replace(dish, name=term.food.name, food=term.food, stems=term.stems)
+    return replace(dish, match=replace(dish.match, food=term.food, term=term))
 
 
 def _build_from_base(dish: Mention, base: Food, additions: Sequence[Mention]) -> list[Mention]:
     """Turn a sandwich into bread and fillings. Bread that the text names replaces the base."""
-    multiplier = 1 if dish.quantity.count is None else dish.quantity.count
-    fillings = [
-        replace(item, default_measure="topping", multiplier=multiplier) for item in additions
-    ]
-    own_bases = [item for item in fillings if _get_category(item) is base.category]
-    if any(item.quantity.is_stated for item in own_bases):
-        return fillings
-    if base.category is Category.BREADS:
-        fillings = [item for item in fillings if item not in own_bases]
-    return [replace(dish, name=base.name, food=base), *fillings] if fillings else [dish]
+    count = dish.quantity.count_or_one
+    parts = []
+    for item in additions:
+        if item.food and item.food.category is Category.BREADS and not item.quantity.is_stated:
+            slice_count = base.serving_count if item.food.count_measure == "slice" else 1
+            parts.append(replace(item, quantity=Quantity(count * slice_count)))
+        else:
+            parts.append(replace(item, default_measure="topping", topping_count=count))
+    has_own_bread = any(item.category is Category.BREADS for item in additions)
+    if has_own_bread and base.category is Category.BREADS:
+        return parts
+    return [dish.replace_food(base), *parts]
 
 
 def _is_itemized(additions: Sequence[Mention]) -> bool:
@@ -94,13 +125,9 @@ def _mark_splashes(mentions: Sequence[Mention]) -> Iterator[Mention]:
     """Mark what follows a hot drink, since the milk of "tea, sugar, milk" is not a glassful."""
     follows_hot_drink = False
     for mention in mentions:
-        category = _get_category(mention)
+        category = mention.category
         if category not in (Category.MILKS, Category.CONDIMENTS, Category.SEASONINGS):
             follows_hot_drink = category is Category.HOT_DRINKS
             yield mention
         else:
             yield replace(mention, default_measure="splash") if follows_hot_drink else mention
-
-
-def _get_category(mention: Mention) -> Category | None:
-    return mention.food.category if mention.food else None

@@ -1,23 +1,18 @@
 """Step 4: finds the foods that the words of a phrase name."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
 
 from dayleaf.estimates.foods.catalog import Food, FoodCatalog, Term
-from dayleaf.estimates.foods.categories import (
-    BEVERAGES,
-    FLAVORED_PRODUCTS,
-    FLAVORS,
-    INGREDIENTS,
-    MIXED_DISHES,
-    Category,
-)
+from dayleaf.estimates.foods.categories import INGREDIENTS, Category
 from dayleaf.estimates.foods.vocabulary import get_stems, load_word_list
 from dayleaf.estimates.foods.words import Word
 
 MAX_GAP_LENGTH = 2
 MAX_UNKNOWN_WORDS_PER_FOOD_WORD = 2
 GENERIC_NAMES = frozenset(get_stems(name) for name in load_word_list("generic_names"))
+SUGAR_FREE_QUALIFIERS = frozenset(map(get_stems, ("diet", "zero", "zero sugar", "sugar free")))
+MAX_SUGAR_FREE_KCAL = 10
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,41 +33,45 @@ class Occurrence:
 @dataclass(frozen=True, slots=True)
 class FoodMatch:
     food: Food
-    stems: tuple[str, ...]
-    is_plural: bool
-    """Whether the text has the plural of a singular name."""
+    term: Term
+    is_typed_plural: bool
 
 
 @dataclass(frozen=True, slots=True)
 class PhraseMatch:
     foods: tuple[FoodMatch, ...]
-    is_exact: bool
-    """Whether each word is a filler or part of a food's name, as spelled and in order."""
+    has_unknown_words: bool
+    ends_with_food: bool = False
+    is_exact: bool = False
+    """Whether the words are fillers and at most one food's name, as spelled and in order."""
 
 
 def match_foods(words: Sequence[Word], catalog: FoodCatalog) -> PhraseMatch:
     """Match `words`, which hold no quantity. A doubtful match gives no food at all."""
     occurrences = _select_occurrences([word.stem for word in words], catalog)
     known_indexes = {index for occurrence in occurrences for index in occurrence.indexes}
-    unknown_indexes = set(range(len(words))) - known_indexes
+    unmatched_indexes = set(range(len(words))) - known_indexes
+    # The number in "93% lean" or "6 inch" qualifies a food; it cannot be another one.
+    unknown_indexes = {index for index in unmatched_indexes if not words[index].token[0].isdigit()}
     if _is_doubtful(occurrences, unknown_indexes):
-        return PhraseMatch((), is_exact=False)
+        return PhraseMatch((), has_unknown_words=True)
 
-    matches = [
-        FoodMatch(occurrence.term.food, occurrence.term.stems, _is_plural(occurrence, words))
-        for occurrence in occurrences
-        if occurrence.term.food
-    ]
-    foods = _remove_modifiers(_remove_generic_names(matches))
-    is_exact = (
-        not unknown_indexes
-        and len(_remove_generic_names(matches)) <= 1
-        and not any(word.is_corrected for word in words)
-        and all(
-            item.is_in_order and (item.term.food or item.term.is_filler) for item in occurrences
-        )
+    foods = _remove_generic_names(
+        FoodMatch(item.term.food, item.term, words[item.indexes[-1]].text.endswith(("s", "S")))
+        for item in occurrences
+        if item.term.food
     )
-    return PhraseMatch(tuple(foods), is_exact)
+    if any(item.term.stems in SUGAR_FREE_QUALIFIERS for item in occurrences):
+        foods = [_replace_sugary_drink(match, catalog) for match in foods]
+    is_exact = (
+        not unmatched_indexes
+        and len(foods) <= 1
+        and not any(word.is_corrected for word in words)
+        and all(item.is_in_order for item in occurrences)
+        and all(item.term.food or item.term.is_filler for item in occurrences)
+    )
+    ends_with_food = any(item.term.food and len(words) - 1 in item.indexes for item in occurrences)
+    return PhraseMatch(tuple(foods), bool(unknown_indexes), ends_with_food, is_exact)
 
 
 def _select_occurrences(stems: Sequence[str], catalog: FoodCatalog) -> list[Occurrence]:
@@ -89,6 +88,7 @@ def _select_occurrences(stems: Sequence[str], catalog: FoodCatalog) -> list[Occu
             len(item.indexes),
             item.is_in_order,
             -item.gap_length,
+            item.term.food is not None,
             max(item.indexes),
         ),
         reverse=True,
@@ -134,40 +134,29 @@ def _is_doubtful(occurrences: Sequence[Occurrence], unknown_indexes: set[int]) -
     return False
 
 
-def _is_plural(occurrence: Occurrence, words: Sequence[Word]) -> bool:
-    last_word = words[occurrence.indexes[-1]]
-    return last_word.text.lower().endswith("s") and not occurrence.term.is_plural
+def _replace_sugary_drink(match: FoodMatch, catalog: FoodCatalog) -> FoodMatch:
+    """Keep "diet" from being ignored for a drink that has no diet row of its own."""
+    nutrition = match.food.nutrition_per_100_g
+    is_sugary = nutrition.kcal > MAX_SUGAR_FREE_KCAL and nutrition.protein_g < 1
+    replacement = catalog.find_food("Sugar-free drink")
+    if replacement and is_sugary and match.food.category is Category.DRINKS:
+        return replace(match, food=replacement)
+    return match
 
 
-def _remove_generic_names(matches: Sequence[FoodMatch]) -> list[FoodMatch]:
+def _remove_generic_names(matches: Iterable[FoodMatch]) -> list[FoodMatch]:
     """Remove a name that only repeats or classifies its neighbor: "penne pasta", "wine merlot"."""
     kept: list[FoodMatch] = []
     for match in matches:
-        if not kept or kept[-1].food.category is not match.food.category:
-            kept.append(match)
-        elif kept[-1].stems in GENERIC_NAMES:
-            kept[-1] = match
-        elif match.stems not in GENERIC_NAMES and match.food is not kept[-1].food:
-            kept.append(match)
+        if kept and _is_generic_for(match, kept[-1]):
+            continue
+        if kept and _is_generic_for(kept[-1], match):
+            kept.pop()
+        kept.append(match)
     return kept
 
 
-def _remove_modifiers(matches: Sequence[FoodMatch]) -> list[FoodMatch]:
-    """Keep the risotto of "lemon risotto", but both foods of "rice broccoli"."""
-    kept: list[FoodMatch] = []
-    for match in reversed(matches):
-        if not kept or not _is_modifier(match.food, kept[0].food):
-            kept.insert(0, match)
-    return kept
-
-
-def _is_modifier(food: Food, head: Food) -> bool:
-    if food.category is Category.SEASONINGS:
+def _is_generic_for(match: FoodMatch, other: FoodMatch) -> bool:
+    if match.food is other.food or set(match.term.stems) < set(other.term.stems):
         return True
-    if head.base_name:  # The fillings of a "brie sandwich" become items of their own.
-        return False
-    if head.category in MIXED_DISHES or head.category is Category.SMOOTHIES:
-        return food.category not in BEVERAGES or head.category in BEVERAGES
-    if head.category in FLAVORED_PRODUCTS:
-        return food.category in FLAVORS or food.category is head.category
-    return False
+    return match.food.category is other.food.category and match.term.stems in GENERIC_NAMES

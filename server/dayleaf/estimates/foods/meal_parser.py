@@ -3,12 +3,13 @@
 from dataclasses import dataclass
 
 from dayleaf.estimates.estimator import EstimatedItem
+from dayleaf.estimates.foods.ambiguities import is_ambiguous, resolve_ambiguities
 from dayleaf.estimates.foods.catalog import Food, FoodCatalog
 from dayleaf.estimates.foods.categories import MIXED_DISHES
 from dayleaf.estimates.foods.dishes import combine_mentions
 from dayleaf.estimates.foods.mentions import Mention, read_mentions
 from dayleaf.estimates.foods.phrases import Link, split_phrases
-from dayleaf.estimates.foods.portions import format_quantity, resolve_portion
+from dayleaf.estimates.foods.portions import format_quantity, resolve_measure, resolve_portion
 from dayleaf.estimates.foods.words import read_words
 from dayleaf.estimates.nutrition import MAX_ITEM_KCAL
 
@@ -40,6 +41,8 @@ def parse_meal(text: str, catalog: FoodCatalog) -> ParsedMeal:
         is_exact = is_exact and is_phrase_exact and not (previous_food and alters_dish)
         mentions += phrase_mentions
 
+    is_exact = is_exact and not any(map(is_ambiguous, mentions))
+    mentions = resolve_ambiguities(mentions, catalog)
     combined = combine_mentions(mentions, catalog)
     estimates = [_estimate_item(mention) for mention in combined]
     return ParsedMeal(
@@ -51,9 +54,13 @@ def parse_meal(text: str, catalog: FoodCatalog) -> ParsedMeal:
 
 def _estimate_item(mention: Mention) -> tuple[EstimatedItem, bool]:
     """Return the item for `mention`, and whether its weight is known for that food."""
-    if mention.food:
-        portion = resolve_portion(mention.food, mention)
-        nutrition = mention.food.nutrition_per_100_g * (portion.grams / 100)
+    if mention.match:
+        food, quantity, measure = mention.match.food, mention.quantity, mention.default_measure
+        if measure in food.measures and not quantity.is_stated:
+            portion = resolve_measure(food, mention.topping_count, measure, quantity.size)
+        else:
+            portion = resolve_portion(mention.match, quantity)
+        nutrition = food.nutrition_per_100_g * (portion.grams / 100)
         if nutrition.kcal <= MAX_ITEM_KCAL and portion.grams <= MAX_ITEM_GRAMS:
             item = EstimatedItem(mention.name, portion.label, portion.grams, nutrition)
             return item, portion.is_exact

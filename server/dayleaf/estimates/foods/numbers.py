@@ -90,8 +90,9 @@ def _read_product(tokens: Sequence[str], index: int) -> Number | None:
     following = get_token(tokens, end_index)
     if following in PLURAL_FRACTIONS:
         return Number(value * PLURAL_FRACTIONS[following], end_index + 1)
-    if following in FRACTIONS and value == 1:
-        return Number(FRACTIONS[following], end_index + 1)
+    # "3 quarter" is 0.75, but "2 half pints" counts two of them.
+    if following in FRACTIONS and value >= 1 and value * FRACTIONS[following] < 1:
+        return Number(value * FRACTIONS[following], end_index + 1)
     if following == "hundred":
         return _add_remainder(tokens, Number(value * 100, end_index + 1))
     if following in MULTIPLES:

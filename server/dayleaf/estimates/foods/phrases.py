@@ -6,34 +6,52 @@ from enum import Enum, auto
 from itertools import pairwise
 
 from dayleaf.estimates.foods.catalog import FoodCatalog
+from dayleaf.estimates.foods.categories import FILLINGS, FLAVORS, INGREDIENTS, Category
+from dayleaf.estimates.foods.matching import match_foods
 from dayleaf.estimates.foods.quantities import find_quantity_spans, parse_quantity
 from dayleaf.estimates.foods.words import Word
+
+# Each merge parses the previous phrase again, so this bound keeps the time linear.
+MAX_MERGED_WORD_COUNT = 24
 
 
 class Link(Enum):
     """How a phrase relates to the one before it."""
 
     NONE = auto()
+    COMMA = auto()
     AND = auto()
     WITH = auto()
+    ON = auto()
     MADE_OF = auto()
     WITHOUT = auto()
     CONTEXT = auto()
 
 
 SEPARATORS = {
-    Link.NONE: ".|;|!|?|\n|)|then|later|plus|alongside|along with|followed by|as well|down with",
-    Link.AND: ",|and",
-    Link.WITH: "with|in|on|over|onto|atop|accompanied by",
+    Link.NONE: ".|;|!|?|\n|)|i|we|then|later|plus|alongside|along with|followed by|as well"
+    "|down with|paired with",
+    Link.COMMA: ",",
+    Link.AND: "and",
+    Link.WITH: "with|accompanied by",
+    Link.ON: "in|on|over|into|onto|atop",
     Link.MADE_OF: "(|:|made with|made of|made from|out of|prepared with|cooked with|filled with"
     "|consisting of|consisted of|composed of|containing|contained|including|included|using",
     Link.WITHOUT: "no|without|not|didnt|skipped|minus|hold the|instead of",
-    Link.CONTEXT: "at|from|for|while|whilst|during|after|before|because",
+    Link.CONTEXT: "at|from|for|to|as|that|which|while|whilst|during|after|before|because"
+    "|in the|on the|in my|on my|with my|playing|watching",
 }
 LINKS_BY_TOKENS = {
     tuple(separator.split(" ")): link
     for link, separators in SEPARATORS.items()
     for separator in separators.split("|")
+}
+# What the first word of "leek and bacon soup" can be, by the category of the last.
+COMPOUND_PARTS = {
+    Category.DISHES: FILLINGS,
+    Category.SANDWICHES: FILLINGS,
+    Category.SMOOTHIES: FLAVORS,
+    Category.SOUPS: FILLINGS,
 }
 
 
@@ -45,9 +63,13 @@ class Phrase:
 
 def split_phrases(words: Sequence[Word], catalog: FoodCatalog) -> list[Phrase]:
     phrases: list[Phrase] = []
-    for clause in _split_at_separators(_unwrap_remarks(words)):
+    for clause in _split_at_separators(_unwrap_remarks(words), catalog):
         for phrase in _split_at_quantities(clause, catalog):
-            if phrases and _is_continuation(phrase, phrases[-1], catalog):
+            can_merge = bool(phrases) and len(phrases[-1].words) < MAX_MERGED_WORD_COUNT
+            if can_merge and (
+                _is_continuation(phrase, phrases[-1], catalog)
+                or _is_compound_name(phrase, phrases[-1], catalog)
+            ):
                 phrases[-1] = replace(phrases[-1], words=phrases[-1].words + phrase.words)
             else:
                 phrases.append(phrase)
@@ -68,7 +90,7 @@ def _unwrap_remarks(words: Sequence[Word]) -> list[Word]:
     return [word for index, word in enumerate(words) if index not in removed_indexes]
 
 
-def _split_at_separators(words: Sequence[Word]) -> Iterator[Phrase]:
+def _split_at_separators(words: Sequence[Word], catalog: FoodCatalog) -> Iterator[Phrase]:
     tokens = ["" if word.is_in_name else word.token for word in words]
     for _, start, end in find_quantity_spans(words):  # one and a half
         tokens[start:end] = [""] * (end - start)
@@ -82,49 +104,68 @@ def _split_at_separators(words: Sequence[Word]) -> Iterator[Phrase]:
             continue
         if index > start_index:
             yield Phrase(link, tuple(words[start_index:index]))
-        if index > start_index or LINKS_BY_TOKENS[separator] is not Link.AND:
+        if index > start_index or LINKS_BY_TOKENS[separator] not in (Link.COMMA, Link.AND):
             link = LINKS_BY_TOKENS[separator]
+        if _names_person(words[index : index + 2], catalog):
+            link = Link.CONTEXT
         start_index = index = index + len(separator)
     if start_index < len(words):
         yield Phrase(link, tuple(words[start_index:]))
+
+
+def _names_person(words: Sequence[Word], catalog: FoodCatalog) -> bool:
+    """Whether `words` read like "with Sarah": an unknown capitalized word after lowercase text."""
+    first, last = words[0], words[-1]
+    return first.text == "with" and last.text.istitle() and last.stem not in catalog.known_stems
 
 
 def _split_at_quantities(phrase: Phrase, catalog: FoodCatalog) -> Iterator[Phrase]:
     """Split a list without separators: "2 eggs 1 toast" or "chicken 200g rice 150g"."""
     words = phrase.words
     spans = [span for span in find_quantity_spans(words) if span.quantity.count is not None]
-    is_quantity_last = bool(spans) and not (
-        _has_food_word(words[spans[-1].end_index :], catalog)
-        or not _has_food_word(words[: spans[0].start_index], catalog)
-    )
-    boundaries = [0]
-    for span in spans:
-        index = span.end_index if is_quantity_last else span.start_index
-        before, after = words[boundaries[-1] : index], words[index:]
-        if _has_food_word(before, catalog) and _has_food_word(after, catalog):
-            boundaries.append(index)
+    edges = [0, *(index for _, start, end in spans for index in (start, end)), len(words)]
+    # Entry i describes the words before span i, and the last entry those after the last span.
+    has_food = [
+        _has_food_word(words[start:end], catalog)
+        for start, end in zip(edges[::2], edges[1::2], strict=True)
+    ]
+    is_quantity_last = has_food[0] and not has_food[-1]
+    boundaries = [0] + [
+        span.end_index if is_quantity_last else span.start_index
+        for index, span in enumerate(spans)
+        if has_food[index] and any(has_food[index + 1 :])
+    ]
     for start, end in pairwise([*boundaries, len(words)]):
-        yield Phrase(Link.AND if start else phrase.link, words[start:end])
+        yield Phrase(Link.COMMA if start else phrase.link, words[start:end])
 
 
 def _is_continuation(phrase: Phrase, previous: Phrase, catalog: FoodCatalog) -> bool:
-    """Whether `phrase` only describes the food before it: "rice, 1 cup" or "egg, fried"."""
-    if phrase.link is Link.WITHOUT:
+    """Whether one of the two only describes the other: "rice, 1 cup" or "egg, fried"."""
+    quantity, previous_quantity = parse_quantity(phrase.words)[0], parse_quantity(previous.words)[0]
+    is_adjacent = phrase.link in (Link.COMMA, Link.MADE_OF)
+    if not _has_food_word(previous.words, catalog):
+        return is_adjacent and previous_quantity.is_stated and not quantity.is_stated
+    if _has_food_word(phrase.words, catalog) or phrase.link is Link.WITHOUT:
         return False
-    if not _has_food_word(previous.words, catalog):  # 8 oz. steak
-        return parse_quantity(previous.words)[0].unit is not None and not (
-            parse_quantity(phrase.words)[0].is_stated or phrase.link is Link.WITH
-        )
-    if _has_food_word(phrase.words, catalog):
+    if quantity.unit and quantity.unit.is_precise:
+        return True
+    return is_adjacent and not (quantity.is_stated and previous_quantity.is_stated)
+
+
+def _is_compound_name(phrase: Phrase, previous: Phrase, catalog: FoodCatalog) -> bool:
+    """Whether "and" joins two ingredients of one dish, as in "kale and mango smoothie"."""
+    if phrase.link is not Link.AND or previous.link in (Link.WITH, Link.ON):
         return False
-    unit = parse_quantity(phrase.words)[0].unit
-    return phrase.link in (Link.AND, Link.MADE_OF) or (unit is not None and unit.is_precise)
+    first, second, dish = (
+        food.category if (food := catalog.find_food(word.stem)) else None
+        for word in (previous.words[-1], phrase.words[0], phrase.words[-1])
+    )
+    is_singular = previous.words[-1].token[-1] != "s"
+    parts = COMPOUND_PARTS.get(dish, ()) if dish else ()
+    return is_singular and first in parts and second in INGREDIENTS
 
 
 def _has_food_word(words: Sequence[Word], catalog: FoodCatalog) -> bool:
     """Whether any of `words` could name a food, known or not."""
-    for word in parse_quantity(words)[1]:
-        term = catalog.find_term([word.stem])
-        if word.is_in_name or term is None or term.food:
-            return True
-    return False
+    match = match_foods(parse_quantity(words)[1], catalog)
+    return bool(match.foods) or match.has_unknown_words

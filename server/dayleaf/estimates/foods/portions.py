@@ -1,11 +1,11 @@
-"""Step 6: converts a quantity of a food into grams."""
+"""Step 7: converts a quantity of a food into grams."""
 
 import re
 from dataclasses import dataclass
 
 from dayleaf.estimates.foods.catalog import Food
 from dayleaf.estimates.foods.categories import BEVERAGES, Category
-from dayleaf.estimates.foods.mentions import Mention
+from dayleaf.estimates.foods.matching import FoodMatch
 from dayleaf.estimates.foods.quantities import Quantity
 from dayleaf.estimates.foods.units import (
     CUP_ML,
@@ -20,8 +20,14 @@ from dayleaf.estimates.foods.units import (
     Unit,
 )
 
-# Grams of a cup of a solid food that has no cup weight of its own (model-labelled).
+# Model-labelled weights for a food that has none of its own.
 DEFAULT_CUP_GRAMS = 150
+DEFAULT_PIECE_GRAMS = 10
+
+MAX_WHOLE_COUNT = 3
+MIN_IMPLIED_GRAMS = 30
+LIQUIDS = BEVERAGES | {Category.MILKS}
+LOOSE_MEASURES = ("cup", "serving")
 SIZE_NAMES = frozenset(size.name for size in SIZES)
 INVARIANT_MEASURES = SIZE_NAMES.union(
     ("tsp", "tbsp", "whole"), (unit.name for unit in UNITS if unit.is_precise)
@@ -36,44 +42,60 @@ class Portion:
     """False if the food has no weight for the unit, so that a general one stands in."""
 
 
-def resolve_portion(food: Food, mention: Mention) -> Portion:
-    count, unit, size = mention.quantity.count, mention.quantity.unit, mention.quantity.size
-    if unit:
-        return _resolve_unit(food, 1 if count is None else count, unit, size)
-    if count is not None:
-        # "half a pizza" is part of a whole one, although "2 pizza" counts slices.
-        is_part = count < 1 and "whole" in food.measures
-        return _resolve_measure(food, count, "whole" if is_part else food.count_measure, size)
-    if mention.default_measure in food.measures:
-        return _resolve_measure(food, mention.multiplier, mention.default_measure, size)
-    # "eggs" are at least two, but "tomatoes" are just some tomato.
-    is_several = (
-        mention.is_plural
-        and food.serving_measure == food.count_measure
-        and food.serving_measure not in ("cup", "serving")
-        and food.category not in (Category.FRUITS, Category.VEGETABLES)
-    )
-    count = max(food.serving_count, 2) if is_several else food.serving_count
-    return _resolve_measure(food, count * mention.multiplier, food.serving_measure, size)
+def resolve_portion(match: FoodMatch, quantity: Quantity) -> Portion:
+    food, count, size = match.food, quantity.count, quantity.size
+    if quantity.unit:
+        return _resolve_unit(food, quantity.count_or_one, quantity.unit, size)
+    # "a large fries" is one serving, not one fry.
+    if count is None or (count <= 1 and match.is_typed_plural and match.term.is_plural):
+        return _resolve_serving(match, quantity.count_or_one, size)
+    # "a pizza" and "2 pizzas" are whole, but "2 pizza" and "8 tuna rolls" count pieces.
+    if "whole" in food.measures and count <= (MAX_WHOLE_COUNT if match.is_typed_plural else 1):
+        return resolve_measure(food, count, "whole", size)
+    is_loose = food.count_measure in LOOSE_MEASURES and food.category not in LIQUIDS
+    if is_loose and count >= MIN_IMPLIED_GRAMS:  # 200 rice
+        return Portion(count, _format_label(count, "g", None), is_exact=False)
+    if is_loose and count > MAX_WHOLE_COUNT:  # "10 broad beans" are not 10 servings.
+        return Portion(count * DEFAULT_PIECE_GRAMS, _format_label(count, "piece", None), False)
+    return resolve_measure(food, count, food.count_measure, size)
+
+
+def resolve_measure(food: Food, count: float, measure: str, size: Size | None) -> Portion:
+    if size and size.name in food.measures and measure in (food.count_measure, "whole", "medium"):
+        return Portion(count * food.measures[size.name], _format_label(count, "", size))
+    if size and measure in ("tsp", "tbsp", "cup"):  # a little milk
+        count, size = count * size.factor, None
+    grams = count * food.measures[measure] * (size.factor if size else 1)
+    if measure == "topping":
+        return Portion(grams, _format_label(round(grams), "g", None))
+    return Portion(grams, _format_label(count, measure, size))
 
 
 def format_quantity(quantity: Quantity) -> str:
     """Label the quantity of an unknown food; the label is empty if the text states none."""
     if not quantity.is_stated:
         return ""
-    count = 1 if quantity.count is None else quantity.count
-    return _format_label(count, quantity.unit.name if quantity.unit else "", quantity.size)
+    unit_name = quantity.unit.name if quantity.unit else ""
+    return _format_label(quantity.count_or_one, unit_name, quantity.size)
 
 
-def _resolve_measure(food: Food, count: float, measure: str, size: Size | None) -> Portion:
-    if size and size.name in food.measures and measure == food.count_measure:
-        return Portion(count * food.measures[size.name], _format_label(count, "", size))
-    grams = count * food.measures[measure] * (size.factor if size else 1)
-    return Portion(grams, _format_label(count, measure, size))
+def _resolve_serving(match: FoodMatch, serving_count: float, size: Size | None) -> Portion:
+    food = match.food
+    count = 1 if size and size.name in food.measures else food.serving_count
+    # "eggs" are at least two, but "tomatoes" are just some tomato.
+    is_several = (
+        match.is_typed_plural
+        and not match.term.is_plural
+        and food.serving_measure == food.count_measure
+        and food.serving_measure not in LOOSE_MEASURES
+        and food.category not in (Category.FRUITS, Category.VEGETABLES)
+    )
+    count = max(count, 2) if is_several else count
+    return resolve_measure(food, count * serving_count, food.serving_measure, size)
 
 
 def _resolve_unit(food: Food, count: float, unit: Unit, size: Size | None) -> Portion:
-    if unit is OUNCE and food.category in BEVERAGES | {Category.MILKS}:
+    if unit is OUNCE and food.category in LIQUIDS:
         unit = FLUID_OUNCE
     unit_grams, is_exact = _get_unit_grams(food, unit)
     grams = count * unit_grams * (size.factor if size else 1)
@@ -97,15 +119,13 @@ def _get_unit_grams(food: Food, unit: Unit) -> tuple[float, bool]:
         case Dimension.SERVINGS:
             return unit.amount * food.serving_grams, unit is SERVING
         case Dimension.PIECES:
-            is_countable = food.count_measure not in ("cup", "serving")
+            is_countable = food.count_measure not in LOOSE_MEASURES
             return food.measures[food.count_measure], unit is PIECE and is_countable
 
 
 def _format_label(count: float, measure: str, size: Size | None) -> str:
     if size and measure in SIZE_NAMES:
         measure = ""
-    if measure == "topping":
-        measure = "portion"
     if measure and count > 1 and measure not in INVARIANT_MEASURES:
         measure = _pluralize(measure)
     parts = (f"{round(count, 2):g}", size.name if size else "", measure)

@@ -1,11 +1,12 @@
 """Step 3: separates the quantity of a phrase from the words that name its food."""
 
+import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 from typing import NamedTuple, TypeVar
 
 from dayleaf.estimates.foods.numbers import ARTICLES, read_number
-from dayleaf.estimates.foods.units import EGG, SIZES_BY_STEMS, UNITS_BY_STEMS, Size, Unit
+from dayleaf.estimates.foods.units import EGG, SIZES_BY_STEMS, UNITS_BY_STEMS, Dimension, Size, Unit
 from dayleaf.estimates.foods.words import Word
 
 T = TypeVar("T")
@@ -27,6 +28,14 @@ class Quantity:
     @property
     def is_stated(self) -> bool:
         return self.count is not None or self.unit is not None
+
+    @property
+    def is_precise(self) -> bool:
+        return self.unit is not None and self.unit.is_precise
+
+    @property
+    def count_or_one(self) -> float:
+        return 1 if self.count is None else self.count
 
 
 class QuantitySpan(NamedTuple):
@@ -55,6 +64,11 @@ def find_quantity_spans(words: Sequence[Word]) -> list[QuantitySpan]:
         count, index = _read_count(tokens, start_index)
         size, index = _read_longest(SIZES_BY_STEMS, stems, index)
         unit, index = _read_longest(UNITS_BY_STEMS, stems, index)
+        if unit and count is None:
+            if _implies_one(unit, tokens[index - 1]):
+                count = 1 if unit.is_precise else None
+            else:
+                unit = None
         following = words[index].stem if index < len(words) else ""
         if is_omelet and following == "egg" and unit is None and (count or 0) > 1:
             unit = EGG
@@ -64,8 +78,15 @@ def find_quantity_spans(words: Sequence[Word]) -> list[QuantitySpan]:
     return spans
 
 
+def _implies_one(unit: Unit, token: str) -> bool:
+    """Whether a unit without a count means one: "slice of ham", but not "ham slices"."""
+    is_plural = re.search(r"[^s]s$", token) is not None
+    return len(token) > 2 and not is_plural and unit.dimension is not Dimension.KCAL
+
+
 def _read_count(tokens: Sequence[str], index: int) -> tuple[float | None, int]:
-    number = read_number(tokens, index)
+    # In a meal, the word "zero" names a sugar-free product.
+    number = None if tokens[index] == "zero" else read_number(tokens, index)
     if number is None:
         is_uncounted = not UNCOUNTED_TOKENS.isdisjoint(tokens[index + 1 : index + 2])
         return (1, index + 1) if tokens[index] in ARTICLES and not is_uncounted else (None, index)
@@ -87,26 +108,26 @@ def _read_longest(
 
 def _combine_spans(spans: Sequence[QuantitySpan], is_per_piece: bool) -> Quantity:
     """Merge the spans of one phrase. A weight or volume overrides the informal quantity."""
-    precise_spans = [span for span in spans if span.quantity.unit and span.quantity.unit.is_precise]
-    informal_spans = [span for span in spans if span not in precise_spans]
-    informal = [span.quantity for span in informal_spans]
-    counts = [quantity.count for quantity in informal if quantity.count is not None]
-    counted = next((quantity for quantity in informal if quantity.count not in (None, 1)), None)
-    unit = next((quantity.unit for quantity in informal if quantity.unit), None)
-    if counted and (counted.unit or (informal[0].unit and informal[0].count == 1)):
-        unit = counted.unit  # a plate of 6 wings
-    count = counted.count if counted else next(iter(counts), None)
-
-    precise = next((span for span in precise_spans if span.quantity.count is not None), None)
-    if precise is None or precise.quantity.count is None:
-        size = next((quantity.size for quantity in informal if quantity.size), None)
-        return Quantity(count, unit, size)
+    precise = next((span for span in spans if span.quantity.is_precise), None)
+    informal = _merge_informal([span.quantity for span in spans if not span.quantity.is_precise])
+    if precise is None:
+        return informal
 
     follows_count = any(  # two 12 oz cans
-        span.end_index == precise.start_index and span.quantity.unit is None
-        for span in informal_spans
+        span.end_index == precise.start_index and span.quantity.unit is None for span in spans
     )
-    is_package = unit is not None and unit.name in PACKAGE_UNIT_NAMES
-    if count is not None and (is_per_piece or follows_count or is_package):
-        return replace(precise.quantity, count=count * precise.quantity.count, size=None)
-    return replace(precise.quantity, size=None)
+    is_package = informal.unit is not None and informal.unit.name in PACKAGE_UNIT_NAMES
+    piece_count = informal.count_or_one if is_per_piece or follows_count or is_package else 1
+    return Quantity(piece_count * precise.quantity.count_or_one, precise.quantity.unit)
+
+
+def _merge_informal(quantities: Sequence[Quantity]) -> Quantity:
+    """Take the first count, unit and size. A later count overrides them: a plate of 6 wings."""
+    counted = next((item for item in quantities if item.count not in (None, 1)), None)
+    if counted and counted is not quantities[0]:
+        return counted
+    return Quantity(
+        next((item.count for item in quantities if item.count is not None), None),
+        next((item.unit for item in quantities if item.unit), None),
+        next((item.size for item in quantities if item.size), None),
+    )

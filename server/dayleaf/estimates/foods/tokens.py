@@ -25,6 +25,9 @@ REPLACEMENTS = tuple(
         (r"\u2044", "/"),  # the fraction slash that NFKD puts into ½
         (r"(?<=[0-9]) ?[-\u2013\u2014] ?(?=[0-9])", "-"),
         (r"(?<=[0-9]) ?(?:%|percent\b|per cent\b|pct\b)", "% "),
+        (r"(?<=[0-9]) ?/ ?(?=[0-9])", "/"),
+        (r"\b(fl|oz|lbs?|tbsp?|tsp|pcs?|pkg|med|lg|approx|dr|mrs?|jr)\.", r"\1 "),
+        (r'(?<=[0-9])["\u201d]', " inch "),
         (r"\bw/o(?:ut)?\b", " without "),
         (r"\bw/", " with "),
         (r"[&+]", " and "),

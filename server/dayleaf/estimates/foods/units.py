@@ -61,7 +61,7 @@ UNITS = (
     Unit("dessertspoon", 10, Dimension.MILLILITERS, "dessert spoon|dsp"),
     Unit("tbsp", CUP_ML / 16, Dimension.MILLILITERS, "tablespoon|table spoon|tbs|tbl|tblsp"),
     Unit("spoonful", CUP_ML / 16, Dimension.MILLILITERS, "spoon|tablespoonful"),
-    Unit("cup", CUP_ML, Dimension.MILLILITERS, "cupful|teacup"),
+    Unit("cup", CUP_ML, Dimension.MILLILITERS, "cupful|teacup|c"),
     Unit("pint", CUP_ML * 2, Dimension.MILLILITERS, "pt"),
     Unit("quart", CUP_ML * 4, Dimension.MILLILITERS, "qt"),
     Unit("gallon", CUP_ML * 16, Dimension.MILLILITERS),
@@ -111,9 +111,12 @@ UNITS = (
 
 SIZES = (
     Size("mini", 0.4, "miniature|tiny|bite size|bite sized|fun size|fun sized|snack size"),
-    Size("small", 0.7, "little|sm|sml|kids|junior|jr|thin"),
-    Size("medium", 1, "med|regular|average|standard|normal|grande"),
-    Size("large", 1.4, "big|lg|lrg|thick|generous|heaped|heaping|venti"),
+    Size("small", 0.7, "little|tall|sm|sml|kids|junior|jr"),
+    Size("thin", 0.7),
+    Size("thick", 1.4),
+    Size("heaped", 1.5, "heaping"),
+    Size("medium", 1, "med|regular|reg|average|standard|normal|grande"),
+    Size("large", 1.4, "big|lg|lrg|generous|venti"),
     Size("jumbo", 1.8, "extra large|xl|huge|giant|massive|king size|king sized"),
 )
 

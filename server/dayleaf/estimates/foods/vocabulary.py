@@ -16,8 +16,8 @@ IRREGULAR_STEMS = {
     "greens": "greens",
     "fries": "fries",
     "sweets": "sweets",
-    "peppers": "peppers",
     "mints": "mints",
+    "crunchie": "crunchie",
 }
 SUFFIX_RULES = (
     (re.compile(r"ie?s?$"), "y"),  # berries, cookie, chilli

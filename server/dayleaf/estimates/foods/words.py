@@ -1,7 +1,7 @@
 """Step 1: turns text into the catalog's words, correcting typos."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from rapidfuzz import fuzz, process
@@ -11,9 +11,11 @@ from dayleaf.estimates.foods.numbers import NUMBER_WORDS
 from dayleaf.estimates.foods.tokens import tokenize
 from dayleaf.estimates.foods.vocabulary import get_stem, replace_synonym
 
-# "coffe" scores 91 against "coffee" and "avacado" 86, but "better" scores 83 against "butter".
+# "chiken" scores 92 against "chicken" and "avacado" 86, but "better" scores 83 against "butter".
 MIN_TYPO_SCORE = 85
-MIN_TYPO_LENGTH = 5
+# A shorter word that resembles a food is usually another word, as "claim" is to "clam".
+MIN_FUZZY_LENGTH = 6
+MIN_SLIP_LENGTH = 5
 MIN_JOINED_LENGTH = 7
 MAX_JOINED_LENGTH = 40
 MIN_PART_LENGTH = 3
@@ -47,19 +49,27 @@ def correct_spelling(token: str, catalog: FoodCatalog) -> list[str]:
     """Return the known words that `token` was meant to be, or else `token` itself."""
     stem = get_stem(token)
     is_known = stem in catalog.known_stems or stem in NUMBER_WORDS
-    if is_known or not token.isalpha() or len(token) < MIN_TYPO_LENGTH:
+    if is_known or not token.isalpha() or not MIN_SLIP_LENGTH <= len(token) <= MAX_JOINED_LENGTH:
         return [token]
-    for index in range(1, len(token) - 1):
-        transposed = token[:index] + token[index + 1] + token[index] + token[index + 2 :]
-        if get_stem(transposed) in catalog.known_stems:
-            return [transposed]
-    candidates = catalog.get_stems_starting_with(stem[0])
+    for candidate in _generate_slip_corrections(token):
+        if get_stem(candidate) in catalog.known_stems:
+            return [candidate]
+    candidates = catalog.get_stems_starting_with(stem[0]) if len(stem) >= MIN_FUZZY_LENGTH else ()
     closest = process.extractOne(stem, candidates, scorer=fuzz.ratio, score_cutoff=MIN_TYPO_SCORE)
     if closest:
         return [closest[0]]
-    if MIN_JOINED_LENGTH <= len(token) <= MAX_JOINED_LENGTH:
-        return _split_joined_words(token, catalog) or [token]
-    return [token]
+    parts = _split_joined_words(token, catalog) if len(token) >= MIN_JOINED_LENGTH else []
+    return parts if parts and catalog.find_food(parts[-1]) else [token]
+
+
+def _generate_slip_corrections(token: str) -> Iterator[str]:
+    """Undo swapped letters ("slcie"), and a missing or misplaced double ("coffe", "chesse")."""
+    undoubled = re.sub(r"(.)\1", r"\1", token)
+    for index in range(1, len(token) - 1):
+        yield token[:index] + token[index + 1] + token[index] + token[index + 2 :]
+    for letters in (token, undoubled):
+        for index in range(1, len(letters)):
+            yield letters[: index + 1] + letters[index:]
 
 
 def _split_joined_words(token: str, catalog: FoodCatalog) -> list[str]:
@@ -75,15 +85,17 @@ def _split_joined_words(token: str, catalog: FoodCatalog) -> list[str]:
 
 
 def _mark_names(words: Sequence[Word], catalog: FoodCatalog) -> list[Word]:
+    """Mark names from left to right, so "cream cheese and crackers" has no "cheese and"."""
     stems = tuple(word.stem for word in words)
-    name_indexes = {
-        start + offset
-        for start, stem in enumerate(stems)
-        for term in catalog.get_terms_starting_with(stem)
-        if len(term.stems) > 1 and stems[start : start + len(term.stems)] == term.stems
-        for offset in range(len(term.stems))
-    }
-    return [
-        replace(word, is_in_name=True) if index in name_indexes else word
-        for index, word in enumerate(words)
-    ]
+    marked: list[Word] = []
+    while (start := len(marked)) < len(words):
+        length = max(
+            (
+                len(term.stems)
+                for term in catalog.get_terms_starting_with(stems[start])
+                if stems[start : start + len(term.stems)] == term.stems
+            ),
+            default=1,
+        )
+        marked += [replace(word, is_in_name=length > 1) for word in words[start : start + length]]
+    return marked

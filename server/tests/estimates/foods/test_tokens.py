@@ -23,3 +23,7 @@ def test_symbols_become_words():
 
 def test_words_of_other_scripts_are_kept():
     assert tokenize("寿司 김치") == ["寿司", "김치"]
+
+
+def test_the_period_of_an_abbreviation_ends_no_sentence():
+    assert tokenize("8 fl. oz. milk.") == ["8", "fl", "oz", "milk", "."]

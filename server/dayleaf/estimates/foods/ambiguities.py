@@ -1,0 +1,63 @@
+"""Names of two different foods, such as British and American chips."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from dayleaf.estimates.foods.catalog import FoodCatalog
+from dayleaf.estimates.foods.categories import Category
+from dayleaf.estimates.foods.mentions import Mention
+from dayleaf.estimates.foods.vocabulary import get_stems, load_word_list
+
+
+@dataclass(frozen=True, slots=True)
+class OtherMeaning:
+    """The name means `food_name` beside a food of `categories`, or in one of `unit_names`."""
+
+    food_name: str
+    categories: tuple[Category, ...] = ()
+    unit_names: tuple[str, ...] = ()
+
+
+OTHER_MEANINGS = {
+    get_stems(name): meaning
+    for name, meaning in {
+        "biscuit": OtherMeaning("Digestive biscuit", (Category.HOT_DRINKS,), ("packet",)),
+        "chips": OtherMeaning(
+            "French fries",
+            (Category.DISHES, Category.EGGS, Category.MEATS, Category.SEAFOOD),
+            ("plate", "serving"),
+        ),
+        "cocoa": OtherMeaning("Cocoa powder", (Category.NUTS,), ("tsp", "tbsp", "spoonful")),
+        "matcha": OtherMeaning("Matcha powder", (), ("tsp", "tbsp", "scoop")),
+        "peanut butter and jelly": OtherMeaning("Peanut butter with jelly", (Category.BREADS,)),
+        "pepper": OtherMeaning("Black pepper", (Category.SEASONINGS,), ("tsp", "pinch", "dash")),
+        "pie": OtherMeaning("Meat pie", (Category.SIDES, Category.VEGETABLES)),
+        "squash": OtherMeaning("Squash drink", (), ("glass", "pint", "bottle", "ml")),
+    }.items()
+}
+HOMONYMS = frozenset(map(get_stems, load_word_list("homonyms")))
+
+
+def is_ambiguous(mention: Mention) -> bool:
+    if mention.match is None:
+        return False
+    stems = mention.match.term.stems
+    is_clearly_food = mention.quantity.unit is not None or mention.match.is_typed_plural
+    return stems in OTHER_MEANINGS or (stems in HOMONYMS and not is_clearly_food)
+
+
+def resolve_ambiguities(mentions: Sequence[Mention], catalog: FoodCatalog) -> list[Mention]:
+    """Choose each ambiguous name's meaning by its unit, or else by the nearest other food."""
+    resolved = list(mentions)
+    for index, mention in enumerate(mentions):
+        meaning = OTHER_MEANINGS.get(mention.match.term.stems) if mention.match else None
+        if meaning is None:
+            continue
+        if mention.quantity.unit:
+            is_other = mention.quantity.unit.name in meaning.unit_names
+        else:
+            neighbors = resolved[index - 1 : index] if index else mentions[1:2]
+            is_other = any(item.category in meaning.categories for item in neighbors)
+        if is_other and (food := catalog.find_food(meaning.food_name)):
+            resolved[index] = mention.replace_food(food)
+    return resolved
