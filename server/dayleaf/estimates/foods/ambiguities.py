@@ -42,8 +42,10 @@ def is_ambiguous(mention: Mention) -> bool:
     if mention.match is None:
         return False
     stems = mention.match.term.stems
+    if stems in OTHER_MEANINGS:  # A unit settles the meaning, but a neighbor only suggests it.
+        return bool(OTHER_MEANINGS[stems].categories)
     is_clearly_food = mention.quantity.unit is not None or mention.match.is_typed_plural
-    return stems in OTHER_MEANINGS or (stems in HOMONYMS and not is_clearly_food)
+    return stems in HOMONYMS and not is_clearly_food
 
 
 def resolve_ambiguities(mentions: Sequence[Mention], catalog: FoodCatalog) -> list[Mention]:

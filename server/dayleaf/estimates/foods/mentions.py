@@ -67,8 +67,8 @@ def read_mentions(phrase: Phrase, catalog: FoodCatalog) -> tuple[list[Mention], 
         if foods := match_foods(unit_words[-1:], catalog).foods:
             return _create_mentions(foods, quantity, phrase.link), False
         if quantity.unit and phrase.link is not Link.WITH:
-            name = _format_name(phrase.words, catalog)
-            return [Mention(None, Quantity(), phrase.link, name)], False
+            name = _format_name(words or phrase.words, catalog)
+            return [Mention(None, quantity if words else Quantity(), phrase.link, name)], False
     # In "toast and a large white", the quantity counts a food whose name is also a filler.
     is_counted = quantity.is_stated and phrase.link in (Link.COMMA, Link.AND)
     return [], match.is_exact and not is_counted
@@ -97,5 +97,5 @@ def _format_name(words: Sequence[Word], catalog: FoodCatalog) -> str:
         return term is not None and term.is_filler and not is_meaningful
 
     trimmed = list(dropwhile(is_filler, reversed(list(dropwhile(is_filler, words)))))[::-1]
-    name = " ".join(word.text for word in trimmed if word.text) or words[0].token
+    name = " ".join(word.text for word in trimmed or words if word.text) or words[0].token
     return (name[0].upper() + name[1:])[:MAX_NAME_LENGTH].rstrip()

@@ -63,7 +63,7 @@ class Phrase:
 
 def split_phrases(words: Sequence[Word], catalog: FoodCatalog) -> list[Phrase]:
     phrases: list[Phrase] = []
-    for clause in _split_at_separators(_unwrap_remarks(words), catalog):
+    for clause in _split_at_separators(words, catalog):
         for phrase in _split_at_quantities(clause, catalog):
             can_merge = bool(phrases) and len(phrases[-1].words) < MAX_MERGED_WORD_COUNT
             if can_merge and (
@@ -74,20 +74,6 @@ def split_phrases(words: Sequence[Word], catalog: FoodCatalog) -> list[Phrase]:
             else:
                 phrases.append(phrase)
     return phrases
-
-
-def _unwrap_remarks(words: Sequence[Word]) -> list[Word]:
-    """Remove the parentheses of "(56 g)" and "(black)", but keep those around a list."""
-    removed_indexes: set[int] = set()
-    open_index = None
-    for index, word in enumerate(words):
-        if word.token == "(":
-            open_index = index
-        elif word.token in (",", "and") and not word.is_in_name:
-            open_index = None
-        elif word.token == ")" and open_index is not None:
-            removed_indexes |= {open_index, index}
-    return [word for index, word in enumerate(words) if index not in removed_indexes]
 
 
 def _split_at_separators(words: Sequence[Word], catalog: FoodCatalog) -> Iterator[Phrase]:

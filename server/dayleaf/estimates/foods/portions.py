@@ -1,7 +1,7 @@
 """Step 7: converts a quantity of a food into grams."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from dayleaf.estimates.foods.catalog import Food
 from dayleaf.estimates.foods.categories import BEVERAGES, Category
@@ -10,6 +10,7 @@ from dayleaf.estimates.foods.quantities import Quantity
 from dayleaf.estimates.foods.units import (
     CUP_ML,
     FLUID_OUNCE,
+    GRAM,
     OUNCE,
     PIECE,
     SERVING,
@@ -22,10 +23,12 @@ from dayleaf.estimates.foods.units import (
 
 # Model-labelled weights for a food that has none of its own.
 DEFAULT_CUP_GRAMS = 150
-DEFAULT_PIECE_GRAMS = 10
+LOOSE_PIECE = Unit("piece", 10, Dimension.GRAMS)
 
 MAX_WHOLE_COUNT = 3
 MIN_IMPLIED_GRAMS = 30
+MIN_IMPLIED_OUNCES = 6
+MAX_COUNTED_KCAL = 1000
 LIQUIDS = BEVERAGES | {Category.MILKS}
 LOOSE_MEASURES = ("cup", "serving")
 SIZE_NAMES = frozenset(size.name for size in SIZES)
@@ -52,12 +55,10 @@ def resolve_portion(match: FoodMatch, quantity: Quantity) -> Portion:
     # "a pizza" and "2 pizzas" are whole, but "2 pizza" and "8 tuna rolls" count pieces.
     if "whole" in food.measures and count <= (MAX_WHOLE_COUNT if match.is_typed_plural else 1):
         return resolve_measure(food, count, "whole", size)
-    is_loose = food.count_measure in LOOSE_MEASURES and food.category not in LIQUIDS
-    if is_loose and count >= MIN_IMPLIED_GRAMS:  # 200 rice
-        return Portion(count, _format_label(count, "g", None), is_exact=False)
-    if is_loose and count > MAX_WHOLE_COUNT:  # "10 broad beans" are not 10 servings.
-        return Portion(count * DEFAULT_PIECE_GRAMS, _format_label(count, "piece", None), False)
-    return resolve_measure(food, count, food.count_measure, size)
+    portion = resolve_measure(food, count, food.count_measure, size)
+    if unit := _guess_omitted_unit(match, count, portion):
+        return replace(_resolve_unit(food, count, unit, None), is_exact=False)
+    return portion
 
 
 def resolve_measure(food: Food, count: float, measure: str, size: Size | None) -> Portion:
@@ -77,6 +78,21 @@ def format_quantity(quantity: Quantity) -> str:
         return ""
     unit_name = quantity.unit.name if quantity.unit else ""
     return _format_label(quantity.count_or_one, unit_name, quantity.size)
+
+
+def _guess_omitted_unit(match: FoodMatch, count: float, counted: Portion) -> Unit | None:
+    """Return the unit that `count` probably has, if `counted` is implausibly large."""
+    food = match.food
+    if food.count_measure in LOOSE_MEASURES and food.category not in LIQUIDS:
+        is_implausible, small_unit = count > MAX_WHOLE_COUNT, LOOSE_PIECE  # 10 broad beans
+    else:  # "8 steak", but not "8 steaks"
+        kcal = food.nutrition_per_100_g.kcal * counted.grams / 100
+        is_tally = match.is_typed_plural or food.category is Category.ALCOHOL
+        is_implausible = not is_tally and count >= MIN_IMPLIED_OUNCES and kcal > MAX_COUNTED_KCAL
+        small_unit = OUNCE
+    if not is_implausible:
+        return None
+    return GRAM if count >= MIN_IMPLIED_GRAMS else small_unit
 
 
 def _resolve_serving(match: FoodMatch, serving_count: float, size: Size | None) -> Portion:

@@ -11,7 +11,8 @@ from dayleaf.estimates.foods.words import Word
 
 T = TypeVar("T")
 
-LENGTH_STEMS = frozenset({"inch", "cm"})
+# The numbers of "6 inch sub" and "2 minute noodles" count nothing.
+DESCRIPTIVE_UNIT_STEMS = frozenset({"inch", "cm", "minute", "min", "hour", "grain", "layer"})
 LINKING_TOKENS = ARTICLES | {"of", "x"}
 # In "a bit of cheese" and "a side of fries", the article counts nothing.
 UNCOUNTED_TOKENS = frozenset({"bit", "little", "lot", "side", "touch", "mix", "selection"})
@@ -59,12 +60,13 @@ def find_quantity_spans(words: Sequence[Word]) -> list[QuantitySpan]:
     stems = ["" if word.is_in_name else word.stem for word in words]
     is_omelet = any(word.stem == "omelet" for word in words)
     spans = []
-    start_index = 0
+    start_index, has_count = 0, False
     while start_index < len(words):
         count, index = _read_count(tokens, start_index)
         size, index = _read_longest(SIZES_BY_STEMS, stems, index)
         unit, index = _read_longest(UNITS_BY_STEMS, stems, index)
-        if unit and count is None:
+        has_count = has_count or count is not None  # 3 tomato slices
+        if unit and count is None and (unit.is_precise or not has_count):
             if _implies_one(unit, tokens[index - 1]):
                 count = 1 if unit.is_precise else None
             else:
@@ -72,7 +74,7 @@ def find_quantity_spans(words: Sequence[Word]) -> list[QuantitySpan]:
         following = words[index].stem if index < len(words) else ""
         if is_omelet and following == "egg" and unit is None and (count or 0) > 1:
             unit = EGG
-        if index > start_index and following not in LENGTH_STEMS:
+        if index > start_index and (unit or following not in DESCRIPTIVE_UNIT_STEMS):
             spans.append(QuantitySpan(Quantity(count, unit, size), start_index, index))
         start_index = max(index, start_index + 1)
     return spans

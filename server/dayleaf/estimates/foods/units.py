@@ -36,6 +36,7 @@ class Size:
     spellings: str = ""
 
 
+GRAM = Unit("g", 1, Dimension.GRAMS, "gram|gramme|gr|gm|grm", is_precise=True)
 OUNCE = Unit("oz", 28.35, Dimension.GRAMS, "ounce", is_precise=True)
 FLUID_OUNCE = Unit(
     "fl oz", CUP_ML / 8, Dimension.MILLILITERS, "fluid ounce|fluid oz|fl ounce|floz", True
@@ -47,7 +48,7 @@ EGG = Unit("egg", 61, Dimension.GRAMS)
 
 UNITS = (
     Unit("mg", 0.001, Dimension.GRAMS, "milligram", is_precise=True),
-    Unit("g", 1, Dimension.GRAMS, "gram|gramme|gr|gm|grm", is_precise=True),
+    GRAM,
     Unit("kg", 1000, Dimension.GRAMS, "kilo|kilogram", is_precise=True),
     OUNCE,
     Unit("lb", 453.6, Dimension.GRAMS, "pound", is_precise=True),

@@ -42,7 +42,7 @@ def read_words(text: str, catalog: FoodCatalog) -> list[Word]:
         for index, part in enumerate(parts):
             typed = "" if index else typed_spellings.get(token, token)
             words.append(Word(typed, part, get_stem(part), is_corrected=corrected != [token]))
-    return _mark_names(words, catalog)
+    return _mark_names(_unwrap_remarks(words), catalog)
 
 
 def correct_spelling(token: str, catalog: FoodCatalog) -> list[str]:
@@ -82,6 +82,20 @@ def _split_joined_words(token: str, catalog: FoodCatalog) -> list[str]:
         ):
             return [token[:index], *rest]
     return []
+
+
+def _unwrap_remarks(words: Sequence[Word]) -> list[Word]:
+    """Remove the parentheses of "(56 g)" and "(black)", but keep those around a list."""
+    removed_indexes: set[int] = set()
+    open_index = None
+    for index, word in enumerate(words):
+        if word.token == "(":
+            open_index = index
+        elif word.token in (",", "and"):
+            open_index = None
+        elif word.token == ")" and open_index is not None:
+            removed_indexes |= {open_index, index}
+    return [word for index, word in enumerate(words) if index not in removed_indexes]
 
 
 def _mark_names(words: Sequence[Word], catalog: FoodCatalog) -> list[Word]:

@@ -72,3 +72,7 @@ def test_stated_calories_set_the_weight(catalog, resolve_text):
 
 def test_a_unit_that_the_food_lacks_is_inexact(resolve_text):
     assert not resolve_text("a box of quinoa").is_exact
+
+
+def test_an_implausible_count_of_a_singular_is_ounces(resolve_text):
+    assert resolve_text("8 steak").label == "8 oz"

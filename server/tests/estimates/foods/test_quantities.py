@@ -39,7 +39,8 @@ def test_a_weight_per_piece_is_multiplied(read_amount, text):
 
 
 @pytest.mark.parametrize(
-    "text", ["2% milk", "three bean salad", "pound cake", "6 inch sub", "dr pepper zero"]
+    "text",
+    ["2% milk", "three bean salad", "pound cake", "6 inch sub", "5 minute oats", "dr pepper zero"],
 )
 def test_a_number_or_unit_that_describes_the_food_is_no_quantity(read_amount, text):
     assert read_amount(text) == (None, None)
@@ -65,3 +66,7 @@ def test_an_uncounted_singular_unit_is_one(read_amount):
 
 def test_a_count_overrides_its_container(read_amount):
     assert read_amount("a plate of 6 wings") == (6, None)
+
+
+def test_a_unit_after_the_food_takes_the_earlier_count(read_amount):
+    assert read_amount("3 tomato slices") == (3, "slice")
