@@ -52,9 +52,9 @@ class RateLimiter:
     async def count_attempt(self, scope: RateLimitScope, subject: str) -> None:
         """Raises RateLimitedError once `subject`, an email or client address, is over a limit."""
         try:
-            await self._count_in(self._redis_limiter, scope, subject)
+            await self._increment_counters(self._redis_limiter, scope, subject)
         except REDIS_ERRORS:
-            await self._count_in(self._memory_limiter, scope, subject)
+            await self._increment_counters(self._memory_limiter, scope, subject)
 
     async def reset_attempts(self, scope: RateLimitScope, subject: str) -> None:
         key = self._build_key(scope, subject)
@@ -63,7 +63,7 @@ class RateLimiter:
             with suppress(*REDIS_ERRORS):
                 await self._redis_limiter.clear(limit, key)
 
-    async def _count_in(
+    async def _increment_counters(
         self, limiter: FixedWindowRateLimiter, scope: RateLimitScope, subject: str
     ) -> None:
         key = self._build_key(scope, subject)

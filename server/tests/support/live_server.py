@@ -28,12 +28,11 @@ async def open_socket(events_url):
     """Connect to /events with the token of an HTTP client."""
     async with AsyncExitStack() as stack:
 
-        async def open_with_token(client, expect_ready=True):
+        async def open_with_token(client):
             websocket = await stack.enter_async_context(connect(events_url, proxy=None))
             token = client.headers.get("Authorization", "").removeprefix("Bearer ")
             await websocket.send(json.dumps({"token": token}))
-            if expect_ready:
-                assert await receive_event(websocket) == {"type": "ready"}
+            assert await receive_event(websocket) == {"type": "ready"}
             return websocket
 
         yield open_with_token
