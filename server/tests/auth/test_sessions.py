@@ -1,6 +1,6 @@
 import jwt
 
-from tests.support.api import log_in, read_error
+from tests.support.api import build_auth_header, log_in, read_error
 
 
 async def test_signing_out_revokes_only_that_token(client, anonymous_client):
@@ -30,6 +30,6 @@ async def test_a_token_signed_with_another_key_is_refused(client):
     claims = jwt.decode(token, options={"verify_signature": False})
     other_token = jwt.encode(claims, jwt.Key.load("k" * 32, "HS256"), "HS256")
 
-    response = await client.get("/account", headers={"Authorization": f"Bearer {other_token}"})
+    response = await client.get("/account", headers=build_auth_header(other_token))
 
     assert read_error(response) == (401, "unauthorized")

@@ -24,8 +24,12 @@ def read_validation_message(response):
     return response.json()["message"]
 
 
+def build_auth_header(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
 def use_session(client, session_response):
-    client.headers["Authorization"] = f"Bearer {read_json(session_response)['token']}"
+    client.headers.update(build_auth_header(read_json(session_response)["token"]))
     return client
 
 
