@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Linking } from 'react-native';
 
 import { createApp } from '@/app/create-app';
 import { getApiUrl } from '@/constants/config';
@@ -14,5 +15,6 @@ registerRootComponent(
     tokenStore: secureTokenStore,
     connectivity: netInfoConnectivity,
     photoSource: devicePhotoSource,
+    openSystemSettings: () => Linking.openSettings(),
   }),
 );

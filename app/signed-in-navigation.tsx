@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { TabNavigator } from '@/app/tab-navigator';
+import { EntryDetailScreen } from '@/features/entries/entry-detail-screen';
 import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
 import { useJournal } from '@/hooks/use-journal';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,6 +24,7 @@ const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs: TabNavigator,
+        EntryDetail: EntryDetailScreen,
       },
     },
   },

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { radii, spacing, typography } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
+import { estimateLineCount } from '@/utils/text';
 
 type Props = TextInputProps & {
   label: string;
@@ -21,7 +22,6 @@ type Props = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-const SINGLE_LINE_LENGTH = 28;
 const MAX_LINE_COUNT = 3;
 
 /** The bar at the bottom of a tab in which the user writes and sends text. */
@@ -51,7 +51,7 @@ export function Composer({
         <TextInput
           aria-label={label}
           multiline
-          numberOfLines={props.value.length > SINGLE_LINE_LENGTH ? MAX_LINE_COUNT : 1}
+          numberOfLines={estimateLineCount(props.value, MAX_LINE_COUNT)}
           enterKeyHint="send"
           blurOnSubmit
           onSubmitEditing={isSendDisabled ? undefined : onSend}

@@ -5,7 +5,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -20,6 +20,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
+import { SheetContent } from '@/components/sheet-content';
 import { Text } from '@/components/text';
 import { MOTION_DURATION_MS, radii, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
@@ -99,9 +100,7 @@ export function Sheet({
                 </Row>
               </View>
             </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetContent>{children}</SheetContent>
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
@@ -133,6 +132,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.border,
   },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+
   footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 }));

@@ -1,8 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { FieldError } from '@/components/field-error';
-import { Text } from '@/components/text';
+import { Field } from '@/components/field';
 import { radii, sizes, spacing, typography } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 
@@ -12,7 +11,6 @@ export type TextFieldProps = TextInputProps & {
   isLabelHidden?: boolean;
   error?: string;
   accessory?: ReactNode;
-  containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 };
 
@@ -21,7 +19,6 @@ export function TextField({
   isLabelHidden,
   error,
   accessory,
-  containerStyle,
   style,
   onFocus,
   onBlur,
@@ -31,12 +28,7 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.container, containerStyle]}>
-      {!isLabelHidden && (
-        <Text aria-hidden variant="small" color="textMuted">
-          {label}
-        </Text>
-      )}
+    <Field label={isLabelHidden ? undefined : label} error={error}>
       <View
         style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
@@ -58,13 +50,11 @@ export function TextField({
         />
         {accessory}
       </View>
-      <FieldError message={error} />
-    </View>
+    </Field>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: { gap: 6 },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,35 @@
+import { pickPhoto, recoverPhoto } from '@/services/device/photo-picker';
 import type { PhotoSource } from '@/services/device/photo-source';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { getDevOption } from '@/dev/dev-options';
 
-/** Keeps each photo in AsyncStorage as a data URL, since the preview has no file system. */
+async function fetchBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+async function readDataUrl(uri: string): Promise<string> {
+  const blob = await fetchBlob(uri);
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = reject;
+    reader.readAsDataURL(blob);
+  });
+}
+
+/**
+ * Picks a file in place of the camera; `?camera=denied` refuses access. The preview has no file
+ * system, so a photo's id is the photo itself, as a data URL that is stored with the queue.
+ */
 export const filePhotoSource: PhotoSource = {
-  async readPhoto(photoId) {
-    const dataUrl = await AsyncStorage.getItem(photoId);
-    if (dataUrl === null) throw new Error(`No photo is stored for photoId ${photoId}`);
-    return (await fetch(dataUrl)).blob();
-  },
-
-  deletePhoto: (photoId) => AsyncStorage.removeItem(photoId),
+  pickPhoto: async (origin) =>
+    origin === 'camera' && getDevOption('camera') === 'denied'
+      ? { status: 'denied' }
+      : pickPhoto('library'),
+  recoverPhoto,
+  storePhoto: readDataUrl,
+  getPhotoUri: (photoId) => photoId,
+  readPhoto: fetchBlob,
+  deletePhoto: async () => undefined,
+  clearDownloads: async () => undefined,
 };

@@ -17,4 +17,6 @@ export type Services = {
   tokenStore: TokenStore;
   connectivity: Connectivity;
   photoSource: PhotoSource;
+  /** Opens Dayleaf's page in the phone's Settings. */
+  openSystemSettings: () => void;
 };

@@ -43,5 +43,5 @@ export function createFakeNetwork(server: FakeServer) {
     listeners.forEach((listener) => listener(isOnline));
   }
 
-  return { faults, fetch, subscribe, setOnline };
+  return { faults, listeners, fetch, subscribe, setOnline };
 }

@@ -23,6 +23,7 @@ export function createPhone(clock = createFakeClock(), server = new FakeServer(c
     tokenStore: createFakeTokenStore(),
     connectivity: network,
     photoSource: createFakePhotoSource(),
+    openSystemSettings: jest.fn(),
   } satisfies Services;
   return { server, network, services };
 }

@@ -1,14 +1,27 @@
+import type { PickResult } from '@/services/device/photo-picker';
+
 export function createFakePhotoSource() {
-  const photos = new Map<string, Blob>();
-  return {
-    photos,
+  const photoIds = new Set<string>();
+  const source = {
+    photoIds,
+    pickResult: { status: 'picked', uri: 'file:///cache/plate.jpg' } as PickResult,
+    recoveredResult: { status: 'none' } as PickResult,
+    pickPhoto: async () => source.pickResult,
+    recoverPhoto: async () => source.recoveredResult,
+    async storePhoto() {
+      const photoId = `photo-${photoIds.size + 1}.jpg`;
+      photoIds.add(photoId);
+      return photoId;
+    },
+    getPhotoUri: (photoId: string) => `file:///documents/${photoId}`,
     async readPhoto(photoId: string) {
-      const photo = photos.get(photoId);
-      if (!photo) throw new Error(`No photo is stored for photoId ${photoId}`);
-      return photo;
+      if (!photoIds.has(photoId)) throw new Error(`No photo is stored for photoId ${photoId}`);
+      return new Blob([photoId], { type: 'image/jpeg' });
     },
     async deletePhoto(photoId: string) {
-      photos.delete(photoId);
+      photoIds.delete(photoId);
     },
+    clearDownloads: jest.fn(async () => undefined),
   };
+  return source;
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createApp } from '@/app/create-app';
@@ -24,8 +24,11 @@ export async function performAction(action: () => unknown) {
 
 /** Renders the whole app on `phone`. Calling it again on the same phone is a restart. */
 export async function renderApp(phone: Phone) {
+  cleanup();
   jest.clearAllTimers();
   appStateListeners.clear();
+  phone.network.listeners.clear();
+  phone.server.sockets.clear();
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

@@ -1,6 +1,7 @@
 // The journal stores metric values. These functions convert them for display and back for input.
 import type { Units } from '@/types/api';
-import { formatNumber, roundNumber } from '@/utils/numbers';
+import { formatCount, formatNumber, formatNumberInput, roundNumber } from '@/utils/numbers';
+import { type NumberLimits, readNumberField } from '@/utils/validation';
 
 export type Measure = 'distance' | 'weight' | 'volume';
 
@@ -40,4 +41,43 @@ export function convertToMetric(value: number, measure: Measure, units: Units): 
 export function formatMeasure(metricValue: number, measure: Measure, units: Units): string {
   const { symbol, fractionDigits } = getUnit(measure, units);
   return `${formatNumber(convertFromMetric(metricValue, measure, units), fractionDigits)} ${symbol}`;
+}
+
+export function formatMeasureInput(
+  metricValue: number | null,
+  measure: Measure,
+  units: Units,
+): string {
+  if (metricValue === null) return '';
+  return formatNumberInput(
+    convertFromMetric(metricValue, measure, units),
+    getUnit(measure, units).fractionDigits,
+  );
+}
+
+/** The metric value of a field typed in the user's units, or null when it is empty. */
+export function readMeasureField(text: string, measure: Measure, units: Units): number | null {
+  const value = readNumberField(text, { type: 'number' });
+  return value === null ? null : convertToMetric(value, measure, units);
+}
+
+export function convertLimits(
+  metricLimits: NumberLimits,
+  measure: Measure,
+  units: Units,
+): NumberLimits {
+  return {
+    ...metricLimits,
+    maximum: Math.floor(convertFromMetric(metricLimits.maximum, measure, units)),
+  };
+}
+
+/** "8 × 60 kg", or "8 reps" for a body-weight set. */
+export function formatSet(
+  { reps, weightKg }: { reps: number; weightKg: number },
+  units: Units,
+): string {
+  return weightKg === 0
+    ? formatCount(reps, 'rep')
+    : `${reps} × ${formatMeasure(weightKg, 'weight', units)}`;
 }

@@ -49,7 +49,7 @@ export function validateNumber(
 }
 
 /** The value of a field that passed `validateNumber`, or null when it is empty. */
-export function readNumberField(text: string, { type }: NumberLimits): number | null {
+export function readNumberField(text: string, { type }: Pick<NumberLimits, 'type'>): number | null {
   const value = parseNumber(text, type);
   return typeof value === 'number' ? value : null;
 }

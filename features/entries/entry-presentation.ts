@@ -1,8 +1,10 @@
 import type { IconName } from '@/components/icon';
 import type { AccentName } from '@/constants/theme';
 import type { Account, Entry } from '@/types/api';
+import { API_LIMITS } from '@/types/api-limits';
 import { formatDuration } from '@/utils/date-formats';
 import { formatCount, formatNumber } from '@/utils/numbers';
+import { truncateText } from '@/utils/text';
 import { formatMeasure } from '@/utils/units';
 
 export type EntryState = 'pending' | 'failed' | 'unconfirmed' | 'unestimated' | 'complete';
@@ -10,23 +12,38 @@ export type EntryState = 'pending' | 'failed' | 'unconfirmed' | 'unestimated' | 
 type EntryIcon = { icon: IconName; accent: AccentName };
 type EntryBadge = { label: string; accent: AccentName };
 
-export const BREAKFAST_END_TIME = '11:00';
+const MEAL_TIMES = [
+  { name: 'Breakfast', startTime: '04:00', endTime: '11:00' },
+  { name: 'Lunch', startTime: '11:00', endTime: '15:00' },
+  { name: 'Dinner', startTime: '17:30', endTime: '22:30' },
+];
+
+export function hasNumbers(entry: Entry): boolean {
+  if (entry.kind === 'food') return entry.items.some(({ estimated }) => estimated);
+  return (
+    entry.setLogs.length > 0 || (entry.durationMin ?? entry.distanceKm ?? entry.kcalBurned) !== null
+  );
+}
 
 export function getEntryState(entry: Entry): EntryState {
   if (entry.status === 'pending' || entry.status === 'failed') return entry.status;
   if (!entry.confirmed) return 'unconfirmed';
-  const hasNumbers = {
-    food: entry.items.some(({ estimated }) => estimated),
-    activity:
-      entry.setLogs.length > 0 ||
-      (entry.durationMin ?? entry.distanceKm ?? entry.kcalBurned) !== null,
-    leisure: true,
-  }[entry.kind];
-  return hasNumbers ? 'complete' : 'unestimated';
+  return hasNumbers(entry) || entry.kind === 'leisure' ? 'complete' : 'unestimated';
 }
 
+/** The entry's text. A photo without a note is named after its items. */
 export function getEntryTitle(entry: Entry): string {
-  return entry.rawText || entry.items.map(({ name }) => name).join(', ') || 'Photo';
+  const itemNames = entry.items.map(({ name }) => name).join(', ');
+  return (
+    entry.rawText || truncateText(itemNames, API_LIMITS.EntryCreate.rawText.maxLength) || 'Photo'
+  );
+}
+
+export function getEntryHeading({ kind, time }: Entry): string {
+  if (kind !== 'food') return kind === 'activity' ? 'Activity' : 'Leisure';
+  return (
+    MEAL_TIMES.find(({ startTime, endTime }) => time >= startTime && time < endTime)?.name ?? 'Food'
+  );
 }
 
 export function getEntryIcon(entry: Entry): EntryIcon {
@@ -37,7 +54,7 @@ export function getEntryIcon(entry: Entry): EntryIcon {
     return { icon: entry.source === 'routine' ? 'barbell' : 'walk', accent: 'coral' };
   if (entry.kind === 'leisure') return { icon: 'book', accent: 'indigo' };
   if (state === 'unestimated') return { icon: 'create', accent: 'indigo' };
-  return entry.time < BREAKFAST_END_TIME
+  return getEntryHeading(entry) === 'Breakfast'
     ? { icon: 'sunny', accent: 'amber' }
     : { icon: 'restaurant', accent: 'green' };
 }

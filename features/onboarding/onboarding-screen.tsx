@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Field } from '@/components/field';
 import { FormTextField } from '@/components/form-text-field';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
@@ -52,12 +53,9 @@ export function OnboardingScreen(): ReactElement {
           )
         }
       />
-      <View style={styles.field}>
-        <Text variant="small" color="textMuted">
-          Units
-        </Text>
+      <Field label="Units">
         <UnitsControl units={units} onChange={setUnits} />
-      </View>
+      </Field>
       <WaterTapCard waterTapMl={waterTapMl} units={units} onChange={setWaterTapMl} />
       <ListGroup>
         <ListRow
@@ -73,5 +71,4 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.xs, marginTop: spacing.lg },
-  field: { gap: 6 },
 });

@@ -5,8 +5,13 @@ import { Chip } from '@/components/chip';
 import { Composer } from '@/components/composer';
 import { SegmentedControl } from '@/components/segmented-control';
 import { ENTRY_KINDS } from '@/features/entries/entry-kinds';
+import { useLogEntry } from '@/features/entries/use-log-entry';
+import { PhotoButton } from '@/features/photos/photo-button';
+import { MealSuggestions } from '@/features/today/meal-suggestions';
 import { useExpansion } from '@/features/today/use-expansion';
+import { useFrequentMealsWatch } from '@/features/today/use-frequent-meals-watch';
 import { type KindChoice, useLogForm } from '@/features/today/use-log-form';
+import type { FrequentMeal } from '@/types/api';
 
 const AUTO_CHOICE = { value: 'auto', label: 'Auto' } as const;
 const KIND_CHOICES = [AUTO_CHOICE, ...ENTRY_KINDS];
@@ -20,6 +25,8 @@ export function LogBar({ date }: { date: string }): ReactElement {
   const form = useLogForm(date);
   const { isExpanded, handleFocus, handleBlur, collapse } = useExpansion();
   const { label: kindLabel } = KIND_CHOICES.find(({ value }) => value === form.kind) ?? AUTO_CHOICE;
+  const logEntry = useLogEntry();
+  useFrequentMealsWatch(isExpanded);
 
   function focusInput(): void {
     inputRef.current?.focus();
@@ -34,8 +41,17 @@ export function LogBar({ date }: { date: string }): ReactElement {
     if (form.submitForm()) collapse();
   }
 
+  function repeatMeal({ rawText, items }: FrequentMeal): void {
+    logEntry({ rawText, items, date, kind: 'food', source: 'manual' });
+    form.setText('');
+    collapse();
+  }
+
   return (
     <View onFocus={isExpanded ? handleFocus : undefined} onBlur={handleBlur}>
+      {isExpanded && ['auto', 'food'].includes(form.kind) && (
+        <MealSuggestions text={form.text} onSelect={repeatMeal} />
+      )}
       <Composer
         ref={inputRef}
         label="What did you eat or do?"
@@ -52,6 +68,7 @@ export function LogBar({ date }: { date: string }): ReactElement {
         onFocus={handleFocus}
         onBlur={handleBlur}
         onSend={sendEntry}
+        leading={<PhotoButton date={date} />}
         header={
           isExpanded && (
             <SegmentedControl

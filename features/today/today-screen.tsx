@@ -7,6 +7,7 @@ import { Screen } from '@/components/screen';
 import { SyncBanner } from '@/features/sync/sync-banner';
 import { DayHeader } from '@/features/today/day-header';
 import { DaySwipeArea } from '@/features/today/day-swipe-area';
+import { EstimateLimitNotice } from '@/features/today/estimate-limit-notice';
 import { LogBar } from '@/features/today/log-bar';
 import { Timeline } from '@/features/today/timeline';
 import { useMovedEntryNotice } from '@/features/today/use-moved-entry-notice';
@@ -31,6 +32,7 @@ export function TodayScreen({ route }: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <DayHeader date={date} today={today} onMove={moveByDays} />
         <SyncBanner />
+        <EstimateLimitNotice />
         <DaySwipeArea onMove={moveByDays}>
           <Timeline key={date} date={date} />
         </DaySwipeArea>

@@ -1,17 +1,44 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import {
+  type PhotoOrigin,
+  pickPhoto,
+  type PickResult,
+  recoverPhoto,
+} from '@/services/device/photo-picker';
 
 export type PhotoSource = {
+  pickPhoto: (origin: PhotoOrigin) => Promise<PickResult>;
+  recoverPhoto: () => Promise<PickResult>;
+  /** Keeps a picked photo across restarts, and returns its id. */
+  storePhoto: (uri: string) => Promise<string>;
+  getPhotoUri: (photoId: string) => string;
   /** The stored photo as an upload part. Rejects if its file is gone. */
   readPhoto: (photoId: string) => Promise<Blob>;
   deletePhoto: (photoId: string) => Promise<void>;
+  /** Removes the copies of photos that were downloaded for display. */
+  clearDownloads: () => Promise<unknown>;
 };
 
-// The queue holds a file name, because the document directory's path changes with an iOS update.
+// An id is a file name, because the document directory's path changes when iOS updates the app.
 function getPhotoFile(photoId: string): File {
   return new File(Paths.document, photoId);
 }
 
 export const devicePhotoSource: PhotoSource = {
+  pickPhoto,
+  recoverPhoto,
+
+  async storePhoto(uri) {
+    // The picked file is in the cache, which the system may purge.
+    const file = new File(uri);
+    await file.move(Paths.document);
+    return file.name;
+  },
+
+  getPhotoUri: (photoId) => getPhotoFile(photoId).uri,
+
   async readPhoto(photoId) {
     const file = getPhotoFile(photoId);
     if (!file.exists) throw new Error(`No file exists for photoId ${photoId}`);
@@ -22,4 +49,6 @@ export const devicePhotoSource: PhotoSource = {
     const file = getPhotoFile(photoId);
     if (file.exists) file.delete();
   },
+
+  clearDownloads: () => Image.clearDiskCache(),
 };

@@ -66,7 +66,11 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       set({ phase: { name: 'signedOut', reason, email: isDeleted ? undefined : email } });
       await session.close();
       const removeUserData = isDeleted ? removeAllUserData : removeCachedUserData;
-      await Promise.all([deleteCredentials(services), removeUserData(storage, session.userId)]);
+      await Promise.all([
+        deleteCredentials(services),
+        removeUserData(storage, session.userId),
+        photoSource.clearDownloads(),
+      ]);
     }
 
     return {

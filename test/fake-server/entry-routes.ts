@@ -34,6 +34,38 @@ export const entryRoutes: FakeRoutes = {
     );
   },
 
+  'POST /entries/photo': ({ user, body: { id, note, date, time, source } }) => {
+    const isManual = source === 'manual';
+    if (!isManual) spendCredit(user, 'photos');
+    const status = isManual ? 'edited' : 'pending';
+    user.entries.push(
+      buildEntry({
+        id,
+        rawText: note,
+        date,
+        time,
+        source,
+        status,
+        items: [],
+        hasPhoto: true,
+        confirmed: isManual,
+      }),
+    );
+  },
+
+  'GET /meals/frequent': ({ user }) => {
+    const latestByText = new Map(
+      user.entries.filter(({ items }) => items.length > 0).map((entry) => [entry.rawText, entry]),
+    );
+    return [...latestByText.values()].map(({ id, rawText, kcal, items }) => ({
+      entryId: id,
+      rawText,
+      kcal,
+      items,
+      logCount: 1,
+    }));
+  },
+
   'PATCH /entries/:id': ({ user, params, body }) => {
     const entry = Object.assign(getRow(user.entries, params.id), body);
     Object.assign(entry, sumNutrition(entry.items));

@@ -25,7 +25,7 @@ export class FakeServer {
   readonly requests: string[] = [];
   private readonly usersByToken = new Map<string, FakeUser>();
   private readonly idempotencyKeys = new Set<string>();
-  private readonly sockets = new Set<any>();
+  readonly sockets = new Set<any>();
   private tokenCount = 0;
 
   /** Assign a handler to add a route, or to replace one for a test. */
