@@ -23,8 +23,19 @@ module.exports = {
       monochromeImage: resolveAsset('adaptive-icon.png'),
       backgroundColor: '#146C3A',
     },
+    permissions: ['STEPS', 'SLEEP', 'EXERCISE', 'DISTANCE', 'ACTIVE_CALORIES_BURNED'].map(
+      (type) => `android.permission.health.READ_${type}`,
+    ),
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   plugins: [
+    // Listed first, because plugins modify the native files in reverse order.
+    './config/with-minimal-permissions',
     [
       'expo-splash-screen',
       {
@@ -35,5 +46,28 @@ module.exports = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Dayleaf uses the camera when you photograph a plate to estimate it.',
+        photosPermission: 'Dayleaf sees only the photo that you choose to add to your journal.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: 'Dayleaf counts your steps to show them in your day.' }],
+    ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#146C3A' }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Dayleaf reads your workouts, sleep and steps to show them in your day.',
+        // The App Store refuses a HealthKit app without this text, even one that only reads.
+        NSHealthUpdateUsageDescription: 'Dayleaf never writes anything to Health.',
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
 };

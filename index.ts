@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createApp } from '@/app/create-app';
 import { getApiUrl } from '@/constants/config';
 import { netInfoConnectivity } from '@/services/device/connectivity';
+import { healthConnectStore } from '@/services/device/health-connect-store';
+import { healthKitStore } from '@/services/device/healthkit-store';
+import { createLocalNotifier } from '@/services/device/notifier';
+import { sensorPedometer } from '@/services/device/pedometer';
 import { devicePhotoSource } from '@/services/device/photo-source';
 import { runtimeServices } from '@/services/device/runtime-services';
 import { secureTokenStore } from '@/services/device/token-store';
@@ -15,6 +19,9 @@ registerRootComponent(
     tokenStore: secureTokenStore,
     connectivity: netInfoConnectivity,
     photoSource: devicePhotoSource,
+    pedometer: sensorPedometer,
+    healthStore: Platform.OS === 'ios' ? healthKitStore : healthConnectStore,
+    notifier: createLocalNotifier(),
     openSystemSettings: () => Linking.openSettings(),
   }),
 );

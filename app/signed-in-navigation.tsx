@@ -4,7 +4,11 @@ import { type ReactElement, useMemo } from 'react';
 
 import { TabNavigator } from '@/app/tab-navigator';
 import { EntryDetailScreen } from '@/features/entries/entry-detail-screen';
+import { HabitsScreen } from '@/features/habits/habits-screen';
 import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
+import { GymSessionScreen } from '@/features/routines/gym-session-screen';
+import { RoutineFormScreen } from '@/features/routines/routine-form-screen';
+import { RoutinesScreen } from '@/features/routines/routines-screen';
 import { useJournal } from '@/hooks/use-journal';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -25,6 +29,10 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Tabs: TabNavigator,
         EntryDetail: EntryDetailScreen,
+        Habits: HabitsScreen,
+        Routines: RoutinesScreen,
+        RoutineForm: RoutineFormScreen,
+        GymSession: { screen: GymSessionScreen, options: { animation: 'slide_from_bottom' } },
       },
     },
   },

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/icon';
+import { CheckMark } from '@/components/check-mark';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { sizes, spacing } from '@/constants/theme';
-import { createStylesHook } from '@/hooks/use-theme';
 
 type Props = { label: string; isChecked: boolean; onChange: (isChecked: boolean) => void };
 
 export function Checkbox({ label, isChecked, onChange }: Props): ReactElement {
-  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
@@ -19,9 +17,7 @@ export function Checkbox({ label, isChecked, onChange }: Props): ReactElement {
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <View style={[styles.box, isChecked && styles.checked]}>
-        {isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}
-      </View>
+      <CheckMark isChecked={isChecked} radius={9} />
       <Text variant="small" style={styles.label}>
         {label}
       </Text>
@@ -29,23 +25,12 @@ export function Checkbox({ label, isChecked, onChange }: Props): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  box: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 9,
-    borderWidth: 1.5,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.card,
-  },
-  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flex: 1 },
-}));
+});

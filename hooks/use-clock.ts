@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@/hooks/use-services';
+import { subscribeToForeground } from '@/services/device/app-state';
 import { type Clock, getLocalDateTime } from '@/services/device/clock';
-import { subscribeToForeground } from '@/services/device/foreground';
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -1,5 +1,8 @@
 import type { Clock } from '@/services/device/clock';
 import type { Connectivity } from '@/services/device/connectivity';
+import type { HealthStore } from '@/services/device/health-store';
+import type { Notifier } from '@/services/device/notifier';
+import type { Pedometer } from '@/services/device/pedometer';
 import type { PhotoSource } from '@/services/device/photo-source';
 import type { TokenStore } from '@/services/device/token-store';
 import type { KeyValueStorage } from '@/store/storage';
@@ -17,6 +20,9 @@ export type Services = {
   tokenStore: TokenStore;
   connectivity: Connectivity;
   photoSource: PhotoSource;
+  pedometer: Pedometer;
+  healthStore: HealthStore;
+  notifier: Notifier;
   /** Opens Dayleaf's page in the phone's Settings. */
   openSystemSettings: () => void;
 };

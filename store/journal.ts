@@ -77,3 +77,7 @@ export function findEntry(
     .flatMap((day) => day.entries)
     .find(isMatch);
 }
+
+export function isHabitDone(journal: Journal, habitId: string, date: string): boolean {
+  return getDay(journal, date).habitChecks.some((check) => check.habitId === habitId && check.done);
+}

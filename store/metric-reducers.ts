@@ -44,11 +44,19 @@ export function setDeviceSteps(journal: Journal, { date, steps }: MutationOf<'se
 }
 
 /** An empty value erases nothing, and typed sleep wins over imported sleep. */
-function importDay(journal: Journal, { date, steps, sleepMin }: Schemas['HealthDay']): Journal {
-  return updateMetrics(journal, date, (metrics) => ({
+export function mergeHealthDay(
+  metrics: Metrics,
+  { steps, sleepMin }: Schemas['HealthDay'],
+): Metrics {
+  return {
+    ...metrics,
     ...(steps ? mergeSteps(metrics, steps, 'health') : {}),
     ...(sleepMin && metrics.sleepSource !== 'manual' ? { sleepMin, sleepSource: 'health' } : {}),
-  }));
+  };
+}
+
+function importDay(journal: Journal, day: Schemas['HealthDay']): Journal {
+  return updateMetrics(journal, day.date, (metrics) => mergeHealthDay(metrics, day));
 }
 
 function importWorkout(journal: Journal, workout: ImportedWorkout): Journal {

@@ -2,7 +2,12 @@ import { createStore, type StoreApi } from 'zustand';
 
 export type EstimateCounter = 'parses' | 'photos';
 
-/** What the banners report. Not persisted. */
+export type Access = 'granted' | 'denied' | 'undetermined' | 'unavailable';
+
+/** The services that need a permission. */
+export type GuardedService = 'pedometer' | 'healthStore' | 'notifier';
+
+/** The phone's current conditions. Not persisted. */
 export type Status = {
   isOnline: boolean;
   /** Consecutive failed requests of the sync loop. */
@@ -10,6 +15,7 @@ export type Status = {
   hasStorageError: boolean;
   /** The counter whose daily limit refused the latest estimate. */
   reachedLimit: EstimateCounter | null;
+  access: Partial<Record<GuardedService, Access>>;
 };
 
 export function createStatusStore(): StoreApi<Status> {
@@ -18,5 +24,6 @@ export function createStatusStore(): StoreApi<Status> {
     failureCount: 0,
     hasStorageError: false,
     reachedLimit: null,
+    access: {},
   }));
 }

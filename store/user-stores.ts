@@ -2,8 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import { createJournal, type Journal } from '@/store/journal';
 import { createJournalStore, type JournalData, type JournalStore } from '@/store/journal-store';
-import { type LocalStore, openLocalStore } from '@/store/local-store';
-import { LOG_DRAFT_STORE, type LogDraftState } from '@/store/log-draft-store';
+import { type LocalStores, openLocalStores } from '@/store/local-stores';
 import { createStatusStore, type Status } from '@/store/status-store';
 import {
   type KeyValueStorage,
@@ -13,10 +12,6 @@ import {
 } from '@/store/storage';
 import { createStorageWriter } from '@/store/storage-writer';
 import type { Account } from '@/types/api';
-
-type LocalStores = {
-  logDraft: LocalStore<LogDraftState>;
-};
 
 export type UserStores = LocalStores & {
   journal: JournalStore;
@@ -50,14 +45,12 @@ export async function openUserStores(
   account: Account,
 ): Promise<UserStores> {
   const keyPrefix = getKeyPrefix(account.id);
-  const [queueState, snapshot] = await Promise.all([
+  const [localStores, queueState, snapshot] = await Promise.all([
+    openLocalStores(storage, keyPrefix),
     readState(storage, keyPrefix, QUEUE_FORMAT),
     // The snapshot is only a cache: the server can send it again.
     readState(storage, keyPrefix, SNAPSHOT_FORMAT).catch(() => null),
   ]);
-  const localStores: LocalStores = {
-    logDraft: await openLocalStore(storage, keyPrefix, LOG_DRAFT_STORE),
-  };
   const journal = createJournalStore({
     snapshot: snapshot ?? createJournal(account),
     queue: [],

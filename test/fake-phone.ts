@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+import { createRecordingNotifier } from '@/dev/recording-notifier';
 import type { Services } from '@/services/services';
 import { createAuthStore } from '@/services/session/auth-store';
 import { writeCredentials } from '@/services/session/stored-credentials';
 import { createFakeClock } from '@/test/fake-clock';
 import { createFakeNetwork } from '@/test/fake-network';
 import { createFakePhotoSource } from '@/test/fake-photo-source';
+import {
+  createFakeHealthStore,
+  createFakePedometer,
+  createFakePermission,
+} from '@/test/fake-sensors';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { createFakeStorage, createFakeTokenStore } from '@/test/fake-storage';
 import type { Account } from '@/types/api';
@@ -13,6 +19,7 @@ import type { Account } from '@/types/api';
 /** A signed-out phone with a fake for every service. */
 export function createPhone(clock = createFakeClock(), server = new FakeServer(clock)) {
   const network = createFakeNetwork(server);
+  const notificationAccess = createFakePermission();
   const services = {
     apiUrl: 'http://api.test',
     fetch: network.fetch,
@@ -23,6 +30,9 @@ export function createPhone(clock = createFakeClock(), server = new FakeServer(c
     tokenStore: createFakeTokenStore(),
     connectivity: network,
     photoSource: createFakePhotoSource(),
+    pedometer: createFakePedometer(),
+    healthStore: createFakeHealthStore(),
+    notifier: { ...notificationAccess, ...createRecordingNotifier(notificationAccess) },
     openSystemSettings: jest.fn(),
   } satisfies Services;
   return { server, network, services };

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createApp } from '@/app/create-app';
@@ -24,7 +24,7 @@ export async function performAction(action: () => unknown) {
 
 /** Renders the whole app on `phone`. Calling it again on the same phone is a restart. */
 export async function renderApp(phone: Phone) {
-  cleanup();
+  await cleanupAsync();
   jest.clearAllTimers();
   appStateListeners.clear();
   phone.network.listeners.clear();

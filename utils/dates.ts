@@ -6,6 +6,8 @@ import type { Period } from '@/types/api';
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DAYS_PER_WEEK = 7;
 
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
 export function addPeriods(date: string, count: number, period: Period): string {
   return dayjs(date).add(count, period).format(DATE_FORMAT);
 }
@@ -31,4 +33,9 @@ export function listPeriodDates(period: Period, date: string): string[] {
   const startDate = getPeriodStart(period, date);
   const dayCount = { day: 1, week: DAYS_PER_WEEK, month: dayjs(date).daysInMonth() }[period];
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
+}
+
+/** The `dayCount` dates that end with `lastDate`, oldest first. */
+export function listRecentDates(lastDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(lastDate, index + 1 - dayCount));
 }

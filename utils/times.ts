@@ -1,3 +1,5 @@
+import { addDays } from '@/utils/dates';
+
 export const MINUTES_PER_DAY = 24 * 60;
 
 /** A wall-clock reading: `date` is `YYYY-MM-DD` and `time` is `HH:MM`. */
@@ -37,4 +39,26 @@ export function convertToLocalDateTime(instant: Date, timeZone: string): LocalDa
     date: `${year}-${month}-${day}`,
     time: convertMinutesToTime(hour * 60 + Number(minuteText)),
   };
+}
+
+/** A span of time between two instants. */
+export type Interval = { start: Date; end: Date };
+
+function getStartOfDay(date: string, timeZone: string): Date {
+  const midnightMs = Date.parse(`${date}T00:00:00Z`);
+  function correctGuess(guessMs: number): number {
+    const local = convertToLocalDateTime(new Date(guessMs), timeZone);
+    return guessMs + midnightMs - Date.parse(`${local.date}T${local.time}:00Z`);
+  }
+  // The second correction covers a daylight-saving change between the first guess and midnight.
+  return new Date(correctGuess(correctGuess(midnightMs)));
+}
+
+/** The instants between which `date` lies in `timeZone`, for sensors that are queried by instant. */
+export function getDayInterval(date: string, timeZone: string): Interval {
+  return { start: getStartOfDay(date, timeZone), end: getStartOfDay(addDays(date, 1), timeZone) };
+}
+
+export function getDurationMin({ start, end }: Interval): number {
+  return (end.getTime() - start.getTime()) / 60_000;
 }

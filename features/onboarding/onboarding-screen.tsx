@@ -10,8 +10,10 @@ import { ListRow } from '@/components/list-row';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { Text } from '@/components/text';
 import { sizes, spacing } from '@/constants/theme';
+import { HealthLinkCard } from '@/features/health/health-link-card';
 import { UnitsControl } from '@/features/settings/units-control';
 import { WaterTapCard } from '@/features/settings/water-tap-card';
+import { useDeviceAccess } from '@/hooks/use-device-access';
 import { useAccount } from '@/hooks/use-journal';
 import { useSession } from '@/hooks/use-session';
 import { API_LIMITS } from '@/types/api-limits';
@@ -20,6 +22,7 @@ import { validateRequiredText } from '@/utils/validation';
 export function OnboardingScreen(): ReactElement {
   const { sync } = useSession();
   const account = useAccount();
+  const pedometer = useDeviceAccess('pedometer');
   const [units, setUnits] = useState(account.units);
   const [waterTapMl, setWaterTapMl] = useState(account.waterTapMl);
   const form = useForm({ defaultValues: { displayName: account.displayName } });
@@ -27,6 +30,7 @@ export function OnboardingScreen(): ReactElement {
   const submitForm = form.handleSubmit(({ displayName }) => {
     const changes = { displayName: displayName.trim(), units, waterTapMl, aiConsentAccepted: true };
     sync.enqueue({ type: 'updateAccount', changes });
+    void pedometer.requestAccess();
   });
 
   return (
@@ -57,6 +61,7 @@ export function OnboardingScreen(): ReactElement {
         <UnitsControl units={units} onChange={setUnits} />
       </Field>
       <WaterTapCard waterTapMl={waterTapMl} units={units} onChange={setWaterTapMl} />
+      <HealthLinkCard />
       <ListGroup>
         <ListRow
           icon="sparkles"

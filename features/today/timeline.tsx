@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { SlideIn } from '@/components/slide-in';
 import { spacing } from '@/constants/theme';
 import { EntryCard } from '@/features/entries/entry-card';
+import { TimelineHabit } from '@/features/habits/timeline-habit';
 import { DayOverview } from '@/features/today/day-overview';
+import { DaySections } from '@/features/today/day-sections';
 import { useAddedEntryId } from '@/features/today/use-added-entry-id';
-import { useJournal } from '@/hooks/use-journal';
+import { type TimelineItem, useTimelineItems } from '@/features/today/use-timeline-items';
 import { createStylesHook } from '@/hooks/use-theme';
-import { getDay, type JournalEntry } from '@/store/journal';
 
 function Connector(): ReactElement {
   return <View style={useStyles().connector} />;
@@ -17,11 +18,12 @@ function Connector(): ReactElement {
 
 export function Timeline({ date }: { date: string }): ReactElement {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<JournalEntry>>(null);
-  const entries = useJournal((journal) => getDay(journal, date).entries);
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const items = useTimelineItems(date);
   const addedEntryId = useAddedEntryId(date);
-  const addedIndex = entries.findIndex(({ id }) => id === addedEntryId);
+  const addedIndex = items.findIndex(({ id }) => id === addedEntryId);
   const header = useMemo(() => <DayOverview date={date} />, [date]);
+  const footer = useMemo(() => <DaySections date={date} />, [date]);
 
   useEffect(() => {
     if (addedIndex >= 0)
@@ -29,22 +31,26 @@ export function Timeline({ date }: { date: string }): ReactElement {
   }, [addedEntryId, addedIndex]);
 
   const renderItem = useCallback(
-    ({ item }: ListRenderItemInfo<JournalEntry>) => {
-      const card = <EntryCard entry={item} />;
+    ({ item }: ListRenderItemInfo<TimelineItem>) => {
+      if (item.type === 'habit')
+        return <TimelineHabit habit={item.habit} date={date} time={item.time} />;
+      const card = <EntryCard entry={item.entry} />;
       return item.id === addedEntryId ? <SlideIn>{card}</SlideIn> : card;
     },
-    [addedEntryId],
+    [addedEntryId, date],
   );
 
   return (
     <FlashList
       ref={listRef}
-      data={entries}
+      data={items}
+      getItemType={({ type }) => type}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
       ItemSeparatorComponent={Connector}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={entries.length > 0 && styles.header}
+      ListFooterComponent={footer}
+      ListHeaderComponentStyle={items.length > 0 && styles.header}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

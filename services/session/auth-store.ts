@@ -32,7 +32,7 @@ export type AuthState = {
 };
 
 export function createAuthStore(services: Services): StoreApi<AuthState> {
-  const { storage, photoSource } = services;
+  const { storage, photoSource, notifier } = services;
   // The server closes the socket as unauthorized before it answers the deletion request.
   let isDeletingAccount = false;
 
@@ -70,6 +70,7 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
         deleteCredentials(services),
         removeUserData(storage, session.userId),
         photoSource.clearDownloads(),
+        notifier.replaceReminders([]),
       ]);
     }
 

@@ -1,4 +1,4 @@
-import { subscribeToForeground } from '@/services/device/foreground';
+import { subscribeToForeground } from '@/services/device/app-state';
 import type { Services } from '@/services/services';
 import { createEventSocket } from '@/services/sync/event-socket';
 import type { Resource } from '@/services/sync/resources';

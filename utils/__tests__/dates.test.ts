@@ -1,6 +1,6 @@
 import { formatDate, formatDuration, formatRelativeDate, formatTime } from '@/utils/date-formats';
 import { addDays, getPeriodStart, listPeriodDates } from '@/utils/dates';
-import { convertToLocalDateTime } from '@/utils/times';
+import { convertToLocalDateTime, getDayInterval } from '@/utils/times';
 
 test('the day before 29 March 2027, a 23-hour day in Berlin, is 28 March', () => {
   expect(addDays('2027-03-29', -1)).toBe('2027-03-28');
@@ -51,4 +51,12 @@ test.each([
   [59.7, '1 h'],
 ])('%d minutes read as %s', (durationMin, expected) => {
   expect(formatDuration(durationMin)).toBe(expected);
+});
+
+test.each([
+  ['2027-03-28', 'Europe/Berlin', '2027-03-27T23:00Z', '2027-03-28T22:00Z'],
+  ['2027-11-07', 'America/New_York', '2027-11-07T04:00Z', '2027-11-08T05:00Z'],
+  ['2027-04-04', 'Australia/Sydney', '2027-04-03T13:00Z', '2027-04-04T14:00Z'],
+])('%s, a daylight-saving change in %s, lasts from %s to %s', (date, timeZone, start, end) => {
+  expect(getDayInterval(date, timeZone)).toEqual({ start: new Date(start), end: new Date(end) });
 });

@@ -1,0 +1,11 @@
+import { useReminders } from '@/features/habits/use-reminders';
+import { useHealthImport } from '@/features/health/use-health-import';
+import { useStepCounting } from '@/features/metrics/use-step-counting';
+
+/** The work that goes on behind every screen of a signed-in user. */
+export function DeviceTasks(): null {
+  useStepCounting();
+  useHealthImport();
+  useReminders();
+  return null;
+}
