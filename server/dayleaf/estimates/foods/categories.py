@@ -34,6 +34,7 @@ class Category(StrEnum):
 
 BEVERAGES = frozenset({Category.ALCOHOL, Category.DRINKS, Category.HOT_DRINKS, Category.SMOOTHIES})
 MIXED_DISHES = frozenset({Category.DISHES, Category.SALADS, Category.SANDWICHES, Category.SOUPS})
+TREATS = frozenset({Category.DESSERTS, Category.SNACKS, Category.SWEETS})
 FILLINGS = frozenset(
     {
         Category.CHEESES,
@@ -52,10 +53,7 @@ INGREDIENTS = FILLINGS | {Category.FRUITS, Category.GRAINS, Category.MILKS, Cate
 FLAVORED_PRODUCTS = BEVERAGES | {
     Category.CEREALS,
     Category.CONDIMENTS,
-    Category.DESSERTS,
     Category.MILKS,
-    Category.SNACKS,
-    Category.SWEETS,
     Category.YOGURTS,
 }
 FLAVORS = frozenset(

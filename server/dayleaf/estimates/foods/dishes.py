@@ -1,14 +1,16 @@
 """Step 6: relates a dish to the foods listed with it, so that nothing is counted twice."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Sequence, Set
 from dataclasses import replace
 
 from dayleaf.estimates.foods.catalog import Food, FoodCatalog
-from dayleaf.estimates.foods.categories import FILLINGS, INGREDIENTS, MIXED_DISHES, Category
+from dayleaf.estimates.foods.categories import FILLINGS, INGREDIENTS, MIXED_DISHES, TREATS, Category
 from dayleaf.estimates.foods.mentions import Mention
 from dayleaf.estimates.foods.phrases import Link
 from dayleaf.estimates.foods.quantities import Quantity
 
+PREPARED_FOODS = TREATS | {Category.DISHES, Category.SANDWICHES, Category.SOUPS}
+MIX_INS = FILLINGS - {Category.CONDIMENTS} | {Category.FRUITS}
 PROTEINS = frozenset({Category.CHEESES, Category.MEATS, Category.SEAFOOD})
 VARIANT_INGREDIENTS = {
     Category.DISHES: PROTEINS,
@@ -73,11 +75,9 @@ def _combine_group(dish: Mention, additions: list[Mention], catalog: FoodCatalog
     if is_recipe and is_mixed and dish.quantity.unit is None and _is_itemized(additions):
         return additions
     if is_recipe and (is_mixed or dish.quantity.unit):
-        additions = [
-            addition
-            for addition in additions
-            if addition.quantity.is_stated or addition.category not in INGREDIENTS
-        ]
+        additions = _remove_unmeasured(additions, INGREDIENTS)
+    elif dish.quantity.is_precise and dish.category in PREPARED_FOODS:  # 200 g burrito with beans
+        additions = _remove_unmeasured(additions, MIX_INS)
     if dish.food.category is Category.SANDWICHES:  # ham sandwich on rye
         additions = [
             item
@@ -114,6 +114,12 @@ def _build_from_base(dish: Mention, base: Food, additions: Sequence[Mention]) ->
     if has_own_bread and base.category is Category.BREADS:
         return parts
     return [dish.replace_food(base), *parts]
+
+
+def _remove_unmeasured(additions: Sequence[Mention], categories: Set[Category]) -> list[Mention]:
+    return [
+        item for item in additions if item.quantity.is_stated or item.category not in categories
+    ]
 
 
 def _is_itemized(additions: Sequence[Mention]) -> bool:

@@ -29,6 +29,9 @@ class Occurrence:
     def gap_length(self) -> int:
         return max(self.indexes) - min(self.indexes) + 1 - len(self.indexes)
 
+    def encloses(self, other: "Occurrence") -> bool:
+        return self.indexes[0] < other.indexes[0] < self.indexes[-1]
+
 
 @dataclass(frozen=True, slots=True)
 class FoodMatch:
@@ -56,21 +59,26 @@ def match_foods(words: Sequence[Word], catalog: FoodCatalog) -> PhraseMatch:
     if _is_doubtful(occurrences, unknown_indexes):
         return PhraseMatch((), has_unknown_words=True)
 
+    food_occurrences = [item for item in occurrences if item.term.food]
+    # The avocado of "turkey avocado sandwich" only describes the name around it.
+    inner_occurrences = [
+        item for item in food_occurrences if any(other.encloses(item) for other in food_occurrences)
+    ]
     foods = _remove_generic_names(
         FoodMatch(item.term.food, item.term, words[item.indexes[-1]].text.endswith(("s", "S")))
-        for item in occurrences
-        if item.term.food
+        for item in food_occurrences
+        if item.term.food and item not in inner_occurrences
     )
     if any(item.term.stems in SUGAR_FREE_QUALIFIERS for item in occurrences):
         foods = [_replace_sugary_drink(match, catalog) for match in foods]
     is_exact = (
         not unmatched_indexes
-        and len(foods) <= 1
+        and len(foods) + len(inner_occurrences) <= 1
         and not any(word.is_corrected for word in words)
         and all(item.is_in_order for item in occurrences)
         and all(item.term.food or item.term.is_filler for item in occurrences)
     )
-    ends_with_food = any(item.term.food and len(words) - 1 in item.indexes for item in occurrences)
+    ends_with_food = any(len(words) - 1 in item.indexes for item in food_occurrences)
     return PhraseMatch(tuple(foods), bool(unknown_indexes), ends_with_food, is_exact)
 
 

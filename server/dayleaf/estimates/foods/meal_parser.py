@@ -30,20 +30,15 @@ def parse_meal(text: str, catalog: FoodCatalog) -> ParsedMeal:
     mentions: list[Mention] = []
     is_exact = True
     for phrase in split_phrases(read_words(text, catalog), catalog):
-        previous_food = mentions[-1].food if mentions else None
-        # The catalog can neither take the cheese off a burger nor rework a recipe.
-        alters_dish = phrase.link is Link.MADE_OF or (
-            phrase.link is Link.WITHOUT
-            and previous_food is not None
-            and previous_food.category in MIXED_DISHES
-        )
+        # The catalog cannot take the cheese off a burger.
+        follows_dish = bool(mentions) and mentions[-1].category in MIXED_DISHES
+        alters_dish = follows_dish and phrase.link is Link.WITHOUT
         phrase_mentions, is_phrase_exact = read_mentions(phrase, catalog)
-        is_exact = is_exact and is_phrase_exact and not (previous_food and alters_dish)
+        is_exact = is_exact and is_phrase_exact and not alters_dish
         mentions += phrase_mentions
 
-    is_exact = is_exact and not any(map(is_ambiguous, mentions))
-    mentions = resolve_ambiguities(mentions, catalog)
-    combined = combine_mentions(mentions, catalog)
+    combined = combine_mentions(resolve_ambiguities(mentions, catalog), catalog)
+    is_exact = is_exact and len(combined) == len(mentions) and not any(map(is_ambiguous, mentions))
     estimates = [_estimate_item(mention) for mention in combined]
     return ParsedMeal(
         items=tuple(item for item, _ in estimates),

@@ -5,13 +5,13 @@ from dataclasses import dataclass, replace
 from itertools import dropwhile
 
 from dayleaf.estimates.foods.catalog import Food, FoodCatalog
-from dayleaf.estimates.foods.categories import Category
+from dayleaf.estimates.foods.categories import INGREDIENTS, Category
 from dayleaf.estimates.foods.matching import FoodMatch, match_foods
 from dayleaf.estimates.foods.modifiers import has_fillings, remove_modifiers
 from dayleaf.estimates.foods.phrases import Link, Phrase
 from dayleaf.estimates.foods.quantities import Quantity, parse_quantity
 from dayleaf.estimates.foods.vocabulary import get_stem, load_word_list
-from dayleaf.estimates.foods.words import Word
+from dayleaf.estimates.foods.words import Word, read_words
 
 MAX_NAME_LENGTH = 80
 VAGUE_FOOD_STEMS = frozenset(map(get_stem, load_word_list("vague_foods")))
@@ -57,6 +57,9 @@ def read_mentions(phrase: Phrase, catalog: FoodCatalog) -> tuple[list[Mention], 
         return _create_mentions(foods, quantity, Link.NONE), match.is_exact
     if phrase.link is Link.CONTEXT and not match.ends_with_food:  # at the coffee shop
         return [], match.is_exact and not match.foods
+    if phrase.link is not Link.ON and _is_unnamed_bar(match.foods, quantity):
+        snack_bar = match_foods(read_words("snack bar", catalog), catalog).foods
+        return _create_mentions(snack_bar, quantity, phrase.link), False
     if match.foods:
         return _create_mentions(match.foods, quantity, phrase.link), match.is_exact
 
@@ -67,11 +70,19 @@ def read_mentions(phrase: Phrase, catalog: FoodCatalog) -> tuple[list[Mention], 
         if foods := match_foods(unit_words[-1:], catalog).foods:
             return _create_mentions(foods, quantity, phrase.link), False
         if quantity.unit and phrase.link is not Link.WITH:
-            name = _format_name(words or phrase.words, catalog)
-            return [Mention(None, quantity if words else Quantity(), phrase.link, name)], False
+            return [
+                Mention(None, Quantity(), phrase.link, _format_name(unit_words, catalog))
+            ], False
     # In "toast and a large white", the quantity counts a food whose name is also a filler.
     is_counted = quantity.is_stated and phrase.link in (Link.COMMA, Link.AND)
     return [], match.is_exact and not is_counted
+
+
+def _is_unnamed_bar(matches: Sequence[FoodMatch], quantity: Quantity) -> bool:
+    """Whether the phrase names a bar by no more than its flavors: "coconut almond bar"."""
+    is_bar = quantity.unit is not None and quantity.unit.name == "bar"
+    is_described = bool(matches) or quantity.count is not None
+    return is_bar and is_described and all(item.food.category in INGREDIENTS for item in matches)
 
 
 def _create_mentions(matches: Sequence[FoodMatch], quantity: Quantity, link: Link) -> list[Mention]:
@@ -97,5 +108,5 @@ def _format_name(words: Sequence[Word], catalog: FoodCatalog) -> str:
         return term is not None and term.is_filler and not is_meaningful
 
     trimmed = list(dropwhile(is_filler, reversed(list(dropwhile(is_filler, words)))))[::-1]
-    name = " ".join(word.text for word in trimmed or words if word.text) or words[0].token
+    name = " ".join(word.text for word in trimmed if word.text) or words[0].token
     return (name[0].upper() + name[1:])[:MAX_NAME_LENGTH].rstrip()

@@ -10,12 +10,12 @@ from dayleaf.estimates.foods.categories import (
     FLAVORS,
     INGREDIENTS,
     MIXED_DISHES,
+    TREATS,
     Category,
 )
 from dayleaf.estimates.foods.matching import FoodMatch
 from dayleaf.estimates.foods.quantities import Quantity
 
-TREATS = frozenset({Category.DESSERTS, Category.SNACKS, Category.SWEETS})
 BREAD_TOPPINGS = FILLINGS - {Category.SEASONINGS, Category.VEGETABLES}
 
 
@@ -67,9 +67,10 @@ def _is_modifier(food: Food, head: Food) -> bool:
 
 
 def _rank_as_head(food: Food, quantity: Quantity) -> tuple[bool, ...]:
+    """A dish outranks a product, which outranks an ingredient, which outranks a flavor."""
     return (
         food.category in MIXED_DISHES,
         food.category not in (Category.SEASONINGS, Category.SWEETS),
-        food.category not in INGREDIENTS or food.category in FLAVORED_PRODUCTS,
+        food.category not in INGREDIENTS | {Category.ALCOHOL},
         quantity.unit is not None and quantity.unit.name in food.measures,
     )

@@ -48,9 +48,11 @@ LINKS_BY_TOKENS = {
 }
 # What the first word of "leek and bacon soup" can be, by the category of the last.
 COMPOUND_PARTS = {
+    Category.BREADS: frozenset({Category.SEASONINGS}),
     Category.DISHES: FILLINGS,
     Category.SANDWICHES: FILLINGS,
     Category.SMOOTHIES: FLAVORS,
+    Category.SNACKS: frozenset({Category.CONDIMENTS, Category.SEASONINGS}),
     Category.SOUPS: FILLINGS,
 }
 
@@ -130,7 +132,8 @@ def _is_continuation(phrase: Phrase, previous: Phrase, catalog: FoodCatalog) -> 
     quantity, previous_quantity = parse_quantity(phrase.words)[0], parse_quantity(previous.words)[0]
     is_adjacent = phrase.link in (Link.COMMA, Link.MADE_OF)
     if not _has_food_word(previous.words, catalog):
-        return is_adjacent and previous_quantity.is_stated and not quantity.is_stated
+        is_linked = is_adjacent or phrase.link is Link.AND  # 1 oz roasted and salted peanuts
+        return is_linked and previous_quantity.is_stated and not quantity.is_stated
     if _has_food_word(phrase.words, catalog) or phrase.link is Link.WITHOUT:
         return False
     if quantity.unit and quantity.unit.is_precise:

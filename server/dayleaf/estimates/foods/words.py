@@ -19,6 +19,7 @@ MIN_SLIP_LENGTH = 5
 MIN_JOINED_LENGTH = 7
 MAX_JOINED_LENGTH = 40
 MIN_PART_LENGTH = 3
+CONJUNCTIONS = frozenset({"and", "with", "in", "on"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -99,17 +100,17 @@ def _unwrap_remarks(words: Sequence[Word]) -> list[Word]:
 
 
 def _mark_names(words: Sequence[Word], catalog: FoodCatalog) -> list[Word]:
-    """Mark names from left to right, so "cream cheese and crackers" has no "cheese and"."""
     stems = tuple(word.stem for word in words)
-    marked: list[Word] = []
-    while (start := len(marked)) < len(words):
-        length = max(
-            (
-                len(term.stems)
-                for term in catalog.get_terms_starting_with(stems[start])
-                if stems[start : start + len(term.stems)] == term.stems
-            ),
-            default=1,
-        )
-        marked += [replace(word, is_in_name=length > 1) for word in words[start : start + length]]
-    return marked
+    name_indexes: set[int] = set()
+    for start, stem in enumerate(stems):
+        # "cream cheese and crackers" does not contain the name "cheese and crackers".
+        excluded_stems = CONJUNCTIONS if start in name_indexes else frozenset()
+        for term in catalog.get_terms_starting_with(stem):
+            end = start + len(term.stems)
+            is_present = end > start + 1 and stems[start:end] == term.stems
+            if is_present and excluded_stems.isdisjoint(term.stems):
+                name_indexes.update(range(start, end))
+    return [
+        replace(word, is_in_name=True) if index in name_indexes else word
+        for index, word in enumerate(words)
+    ]

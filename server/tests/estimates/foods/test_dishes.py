@@ -57,3 +57,11 @@ def test_a_list_explains_an_unknown_name(parse_names):
 
 def test_a_second_reference_to_a_dish_is_not_an_item(parse_names):
     assert parse_names("porridge. I put honey in the porridge") == ["Porridge", "Honey"]
+
+
+def test_the_weight_of_a_dish_includes_its_fillings(parse_names):
+    assert parse_names("200 g burrito with beans") == ["Burrito"]
+
+
+def test_the_weight_of_an_ingredient_excludes_its_sides(parse_names):
+    assert parse_names("200 g salmon with beans") == ["Salmon", "Beans"]

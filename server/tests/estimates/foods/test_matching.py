@@ -70,3 +70,7 @@ def test_a_counting_noun_before_the_full_name_is_no_second_food(match_names):
 
 def test_a_percentage_after_an_ingredient_keeps_the_match(match_names):
     assert match_names("ground turkey 93% lean") == ["Ground turkey"]
+
+
+def test_a_food_inside_a_longer_name_is_no_second_food(match_names):
+    assert match_names("fat free salad dressing") == ["Fat-free dressing"]

@@ -40,3 +40,16 @@ def test_a_vague_word_for_food_is_an_unknown_item(parse_names):
 
 def test_a_unit_can_stand_for_its_food(parse_items):
     assert parse_items("2 rashers") == [("Bacon", "2 slices")]
+
+
+def test_a_quantity_measures_the_last_of_several_ingredients(parse_items):
+    assert parse_items("1 oz sriracha cashews") == [("Cashews", "1 oz")]
+
+
+def test_a_bar_named_by_its_flavors_is_a_snack_bar(parse_names):
+    assert parse_names("coconut almond bar") == ["Snack bar"]
+
+
+@pytest.mark.parametrize("text", ["a beer at a bar", "a beer in a bar"])
+def test_a_bar_that_is_a_place_is_not_an_item(parse_names, text):
+    assert parse_names(text) == ["Beer"]

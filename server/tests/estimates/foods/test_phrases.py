@@ -62,3 +62,7 @@ def test_a_quantity_after_punctuation_stays_with_its_food(split_text, text):
 )
 def test_the_separator_sets_the_link(read_phrases, text, expected):
     assert read_phrases(text)[-1].link is expected
+
+
+def test_two_adjectives_stay_with_their_quantity(split_text):
+    assert split_text("1 oz roasted and salted peanuts") == ["1 oz roasted salted peanuts"]
