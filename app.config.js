@@ -35,7 +35,7 @@ module.exports = {
   },
   plugins: [
     // Listed first, because plugins modify the native files in reverse order.
-    './config/with-minimal-permissions',
+    require.resolve('./config/with-minimal-permissions'),
     [
       'expo-splash-screen',
       {

@@ -8,7 +8,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
 import { SignedInNavigation } from '@/app/signed-in-navigation';
-import { WelcomeScreen } from '@/features/auth/welcome-screen';
+import { SignedOutNavigation } from '@/app/signed-out-navigation';
 import { UnreadableDataScreen } from '@/features/recovery/unreadable-data-screen';
 import { useAuthState } from '@/hooks/use-auth-state';
 import { SessionContext } from '@/hooks/use-session';
@@ -35,7 +35,7 @@ export function Root(): ReactElement | null {
     case 'unreadable':
       return <UnreadableDataScreen />;
     case 'signedOut':
-      return <WelcomeScreen reason={phase.reason} email={phase.email} />;
+      return <SignedOutNavigation reason={phase.reason} email={phase.email} />;
     case 'signedIn':
       return (
         <SessionContext value={phase.session}>

@@ -1,16 +1,21 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { TabNavigator } from '@/app/tab-navigator';
+import { useNavigationTheme } from '@/app/use-navigation-theme';
 import { EntryDetailScreen } from '@/features/entries/entry-detail-screen';
 import { HabitsScreen } from '@/features/habits/habits-screen';
 import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
+import { PaywallScreen } from '@/features/premium/paywall-screen';
+import { ReadingScreen } from '@/features/readings/reading-screen';
 import { GymSessionScreen } from '@/features/routines/gym-session-screen';
 import { RoutineFormScreen } from '@/features/routines/routine-form-screen';
 import { RoutinesScreen } from '@/features/routines/routines-screen';
+import { PrivacyScreen } from '@/features/settings/privacy-screen';
+import { ProfileScreen } from '@/features/settings/profile-screen';
+import { SettingsScreen } from '@/features/settings/settings-screen';
 import { useJournal } from '@/hooks/use-journal';
-import { useTheme } from '@/hooks/use-theme';
 
 function useIsOnboarded(): boolean {
   return useJournal(({ account }) => account.aiConsentAccepted);
@@ -29,6 +34,11 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Tabs: TabNavigator,
         EntryDetail: EntryDetailScreen,
+        Reading: ReadingScreen,
+        Settings: SettingsScreen,
+        Profile: ProfileScreen,
+        Privacy: PrivacyScreen,
+        Paywall: { screen: PaywallScreen, options: { animation: 'slide_from_bottom' } },
         Habits: HabitsScreen,
         Routines: RoutinesScreen,
         RoutineForm: RoutineFormScreen,
@@ -49,10 +59,5 @@ declare module '@react-navigation/core' {
 const Navigation = createStaticNavigation(RootStack);
 
 export function SignedInNavigation(): ReactElement {
-  const { colors, isDark } = useTheme();
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors } }),
-    [colors, isDark],
-  );
-  return <Navigation theme={theme} />;
+  return <Navigation theme={useNavigationTheme()} />;
 }

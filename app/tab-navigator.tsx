@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { DeviceTasks } from '@/app/device-tasks';
 import { TabBar } from '@/app/tab-bar';
+import { ChatScreen } from '@/features/chat/chat-screen';
+import { HistoryScreen } from '@/features/history/history-screen';
 import { TodayScreen } from '@/features/today/today-screen';
 
 export const TabNavigator = createBottomTabNavigator({
@@ -14,5 +16,5 @@ export const TabNavigator = createBottomTabNavigator({
     </>
   ),
   tabBar: (props) => <TabBar {...props} />,
-  screens: { Today: TodayScreen },
+  screens: { Today: TodayScreen, History: HistoryScreen, Chat: ChatScreen },
 });

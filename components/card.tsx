@@ -5,7 +5,10 @@ import { Touchable } from '@/components/touchable';
 import { radii, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 
-type Props = ViewProps & { variant?: 'regular' | 'main' | 'tinted'; onPress?: () => void };
+type Props = ViewProps & {
+  variant?: 'regular' | 'main' | 'tinted' | 'filled';
+  onPress?: () => void;
+};
 
 export function Card({ variant = 'regular', onPress, style, ...props }: Props): ReactElement {
   const styles = useStyles();
@@ -28,4 +31,5 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   regular: { backgroundColor: colors.card },
   main: { backgroundColor: colors.card, padding: 18, borderRadius: radii.mainCard },
   tinted: { backgroundColor: colors.primaryTint },
+  filled: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

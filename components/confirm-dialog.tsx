@@ -37,7 +37,7 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onCancel}
+      onRequestClose={isLoading ? undefined : onCancel}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
         <Card variant="main" style={styles.dialog}>
@@ -54,7 +54,7 @@ export function ConfirmDialog({
               isLoading={isLoading}
               onPress={onConfirm}
             />
-            <Button label={cancelLabel} variant="text" onPress={onCancel} />
+            <Button label={cancelLabel} variant="text" disabled={isLoading} onPress={onCancel} />
           </View>
         </Card>
       </ScrollView>

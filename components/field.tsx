@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldError } from '@/components/field-error';
 import { Text } from '@/components/text';
 
-type Props = PropsWithChildren<{ label: string | undefined; error?: string }>;
+type Props = PropsWithChildren<{ label?: string; error?: string }>;
 
 /** A control between its visible label and its error. The control names itself to screen readers. */
 export function Field({ label, error, children }: Props): ReactElement {

@@ -14,10 +14,16 @@ const ICON_COLORS = {
   blueTinted: 'blue',
 } as const;
 
-type Props = TouchableProps & { icon: IconName; label: string; variant?: keyof typeof ICON_COLORS };
+type Props = TouchableProps & {
+  icon: IconName;
+  iconSize?: number;
+  label: string;
+  variant?: keyof typeof ICON_COLORS;
+};
 
 export function IconButton({
   icon,
+  iconSize = 21,
   label,
   variant = 'outlined',
   style,
@@ -26,7 +32,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...props}>
-      <Icon name={icon} size={21} color={ICON_COLORS[variant]} />
+      <Icon name={icon} size={iconSize} color={ICON_COLORS[variant]} />
     </Touchable>
   );
 }

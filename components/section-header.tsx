@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { TextLink, type TextLinkProps } from '@/components/text-link';
 import { spacing } from '@/constants/theme';
 
 type Props = {
   title: string;
-  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
+  action?: TextLinkProps;
 };
 
 export function SectionHeader({ title, action }: Props): ReactElement {
@@ -17,17 +17,7 @@ export function SectionHeader({ title, action }: Props): ReactElement {
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
-      {action && (
-        <Touchable
-          aria-label={action.accessibilityLabel ?? action.label}
-          hitSlop={13}
-          onPress={action.onPress}
-        >
-          <Text variant="label" color="primary">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <TextLink {...action} />}
     </Row>
   );
 }

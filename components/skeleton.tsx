@@ -7,15 +7,20 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii } from '@/constants/theme';
+import { type ColorName, radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-type Props = { width?: DimensionValue; height: number; radius?: number };
+type Props = { width?: DimensionValue; height: number; radius?: number; color?: ColorName };
 
 const SHIMMER_DURATION_MS = 700;
 
 /** A shimmering shape that stands where content is loading. */
-export function Skeleton({ width = '100%', height, radius = radii.card }: Props): ReactElement {
+export function Skeleton({
+  width = '100%',
+  height,
+  radius = radii.card,
+  color = 'border',
+}: Props): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   const shimmer = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -26,7 +31,7 @@ export function Skeleton({ width = '100%', height, radius = radii.card }: Props)
 
   return (
     <Animated.View
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, shimmer]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors[color] }, shimmer]}
     />
   );
 }

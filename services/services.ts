@@ -1,5 +1,8 @@
+import type { AdSlot } from '@/services/device/ad-slot';
+import type { Billing } from '@/services/device/billing';
 import type { Clock } from '@/services/device/clock';
 import type { Connectivity } from '@/services/device/connectivity';
+import type { FileSharer } from '@/services/device/file-sharer';
 import type { HealthStore } from '@/services/device/health-store';
 import type { Notifier } from '@/services/device/notifier';
 import type { Pedometer } from '@/services/device/pedometer';
@@ -23,6 +26,9 @@ export type Services = {
   pedometer: Pedometer;
   healthStore: HealthStore;
   notifier: Notifier;
+  fileSharer: FileSharer;
+  billing: Billing;
+  adSlot: AdSlot;
   /** Opens Dayleaf's page in the phone's Settings. */
   openSystemSettings: () => void;
 };

@@ -1,5 +1,6 @@
 import type {
   Account,
+  ChatPage,
   Day,
   Entry,
   FrequentMeal,
@@ -26,6 +27,8 @@ export type Journal = {
   habits: Habit[] | null;
   routines: Routine[] | null;
   frequentMeals: FrequentMeal[] | null;
+  /** The latest messages. */
+  chat: ChatPage | null;
   /** Keyed by `getPeriodKey`. */
   summaries: Record<string, Summary>;
   /** Keyed by `getPeriodKey`. Null means that the period has no reading. */
@@ -47,12 +50,15 @@ export function createJournal(account: Account): Journal {
     habits: null,
     routines: null,
     frequentMeals: null,
+    chat: null,
     summaries: {},
     readings: {},
   };
 }
 
-export function getPeriodKey({ period, startDate }: { period: Period; startDate: string }): string {
+export type PeriodId = { period: Period; startDate: string };
+
+export function getPeriodKey({ period, startDate }: PeriodId): string {
   return `${period}:${startDate}`;
 }
 

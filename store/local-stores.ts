@@ -11,9 +11,13 @@ import {
 
 type LocalStore<State> = StoreApi<State> & { format: StorageFormat<State> };
 
+export type OutgoingMessage = { id: string; text: string };
+
 export type LocalStores = {
   /** The log bar's unsent text. */
   logDraft: LocalStore<{ text: string }>;
+  /** Chat's unsent text, and the messages that have no reply yet. */
+  chatDraft: LocalStore<{ text: string; outgoingMessages: OutgoingMessage[] }>;
   gym: LocalStore<{ sessions: GymSession[] }>;
   /** The pedometer's recent daily counts, which run ahead of those in the queue. */
   steps: LocalStore<{ countsByDate: Record<string, number> }>;
@@ -36,6 +40,10 @@ export async function openLocalStores(
   const migrate = rejectUnknownVersion;
   return {
     logDraft: await openStore({ name: 'log-draft', version: 1, migrate }, { text: '' }),
+    chatDraft: await openStore(
+      { name: 'chat-draft', version: 1, migrate },
+      { text: '', outgoingMessages: [] as OutgoingMessage[] },
+    ),
     gym: await openStore({ name: 'gym', version: 1, migrate }, { sessions: [] as GymSession[] }),
     steps: await openStore({ name: 'steps', version: 1, migrate }, { countsByDate: {} }),
     healthImport: await openStore(

@@ -1,7 +1,13 @@
 // Stores fetched data in the snapshot. The caps keep it far below the 2 MB that Android can read back.
 import { removeEntry } from '@/store/entry-reducers';
-import { getDay, type Journal, type JournalDay } from '@/store/journal';
-import type { Day } from '@/types/api';
+import {
+  getDay,
+  getPeriodKey,
+  type Journal,
+  type JournalDay,
+  type PeriodId,
+} from '@/store/journal';
+import type { Day, Reading, Summary } from '@/types/api';
 
 const MAX_CACHED_DAY_COUNT = 90;
 const MAX_CACHED_ENTRY_COUNT = 600;
@@ -18,12 +24,27 @@ function putRecent<Value>(
   return [[key, value] as [string, Value], ...otherPairs].slice(0, maxCount);
 }
 
-export function cachePeriod<Value>(
+function cachePeriod<Value>(
   record: Record<string, Value>,
-  key: string,
+  periodId: PeriodId,
   value: Value,
 ): Record<string, Value> {
-  return Object.fromEntries(putRecent(record, key, value, MAX_CACHED_PERIOD_COUNT));
+  const key = getPeriodKey(periodId);
+  return Object.fromEntries(
+    putRecent(record, key, reuseIfEqual(record[key], value), MAX_CACHED_PERIOD_COUNT),
+  );
+}
+
+export function cacheSummary(snapshot: Journal, summary: Summary): Journal {
+  return { ...snapshot, summaries: cachePeriod(snapshot.summaries, summary, summary) };
+}
+
+export function cacheReading(
+  snapshot: Journal,
+  periodId: PeriodId,
+  reading: Reading | null,
+): Journal {
+  return { ...snapshot, readings: cachePeriod(snapshot.readings, periodId, reading) };
 }
 
 /** Returns `previous` when nothing changed, so that components that show it do not render again. */

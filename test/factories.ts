@@ -1,4 +1,4 @@
-import type { Account, Entry, EntryItem, Habit, Routine } from '@/types/api';
+import type { Account, ChatMessage, Entry, EntryItem, Habit, Routine } from '@/types/api';
 import { sumNutrition } from '@/utils/nutrition';
 
 /** A Tuesday. The fake clock starts on it at 08:10 in Berlin. */
@@ -100,6 +100,17 @@ export function buildRoutine(overrides: Partial<Routine> = {}): Routine {
     name: 'Upper body',
     lastSessionDate: null,
     exercises: [{ id: 'exercise-1', name: 'Bench press', order: 0, lastSets: [] }],
+    ...overrides,
+  };
+}
+
+export function buildChatMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
+  return {
+    id: 'message-1',
+    role: 'user',
+    text: 'Hello',
+    suggestions: [],
+    createdAt: '2027-01-12T07:10:00Z',
     ...overrides,
   };
 }

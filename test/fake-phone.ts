@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { placeholderAdSlot } from '@/dev/placeholder-ad-slot';
 import { createRecordingNotifier } from '@/dev/recording-notifier';
 import type { Services } from '@/services/services';
 import { createAuthStore } from '@/services/session/auth-store';
@@ -14,6 +15,7 @@ import {
 } from '@/test/fake-sensors';
 import { FakeServer } from '@/test/fake-server/fake-server';
 import { createFakeStorage, createFakeTokenStore } from '@/test/fake-storage';
+import { createSandboxBilling } from '@/test/sandbox-billing';
 import type { Account } from '@/types/api';
 
 /** A signed-out phone with a fake for every service. */
@@ -33,6 +35,9 @@ export function createPhone(clock = createFakeClock(), server = new FakeServer(c
     pedometer: createFakePedometer(),
     healthStore: createFakeHealthStore(),
     notifier: { ...notificationAccess, ...createRecordingNotifier(notificationAccess) },
+    fileSharer: { shareCsv: jest.fn(), deleteSharedFiles: jest.fn() },
+    billing: createSandboxBilling({ storage: createFakeStorage(), generateId: randomUUID }),
+    adSlot: placeholderAdSlot,
     openSystemSettings: jest.fn(),
   } satisfies Services;
   return { server, network, services };

@@ -21,3 +21,4 @@ export type Period = Summary['period'];
 export type Reading = Schemas['ReadingResponse'];
 export type ChatMessage = Schemas['ChatMessageResponse'];
 export type Change = Omit<Schemas['ChangeEvent'], 'type'>;
+export type ChatPage = Schemas['ChatPage'];

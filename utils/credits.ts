@@ -5,3 +5,10 @@ export function countCreditsLeft({ usage, limits }: Account, counter: Counter, n
   const usedCount = now < new Date(usage.resetsAt) ? usage[counter] : 0;
   return Math.max(0, limits[counter] - usedCount);
 }
+
+export const COUNTER_LABELS: Record<Counter, string> = {
+  parses: 'Text estimates',
+  photos: 'Photo estimates',
+  chats: 'Chat messages',
+  readings: 'Readings',
+};

@@ -1,11 +1,12 @@
 // Dates, times and durations as text in the device's locale.
+import type { Period } from '@/types/api';
 import { addDays } from '@/utils/dates';
 
 const FORMATS = {
   day: { day: 'numeric' },
-  dayMonth: { day: 'numeric', month: 'long' },
+
   dayShortMonth: { day: 'numeric', month: 'short' },
-  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayInitial: { weekday: 'narrow' },
@@ -52,4 +53,14 @@ export function formatDuration(durationMin: number): string {
   const minutes = Math.round(durationMin) % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
+}
+
+/** "Tuesday 12 January", "4 Jan – 10 Jan" or "January 2027". Other years than today's are named. */
+export function formatPeriod(period: Period, startDate: string, today: string): string {
+  if (period === 'month') return formatDate(startDate, 'monthYear');
+  const endDate = period === 'week' ? addDays(startDate, 6) : startDate;
+  const isThisYear = endDate.slice(0, 4) === today.slice(0, 4);
+  if (period === 'day')
+    return formatDate(startDate, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear');
+  return `${formatDate(startDate, 'dayShortMonth')} – ${formatDate(endDate, isThisYear ? 'dayShortMonth' : 'dayMonthYear')}`;
 }

@@ -1,22 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { Controller } from 'react-hook-form';
-import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { Checkbox } from '@/components/checkbox';
-import { FieldError } from '@/components/field-error';
+import { FormSubmit } from '@/components/form-submit';
 import { FormTextField } from '@/components/form-text-field';
-import { PasswordField } from '@/components/password-field';
+import { NewPasswordField, PasswordField } from '@/components/password-field';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { SegmentedControl } from '@/components/segmented-control';
+import type { AuthScreenProps } from '@/features/auth/auth-routes';
+import { DisclaimerField } from '@/features/auth/disclaimer-field';
 import { useWelcomeForm, type WelcomeMode } from '@/features/auth/use-welcome-form';
 import { WelcomeHero } from '@/features/auth/welcome-hero';
 import type { SignOutReason } from '@/services/session/auth-store';
-import { API_LIMITS } from '@/types/api-limits';
-import { validateEmail, validateLength } from '@/utils/validation';
-
-type Props = { reason?: SignOutReason; email?: string };
+import { validateEmail } from '@/utils/validation';
 
 const MODES = [
   { value: 'signUp', label: 'Create account' },
@@ -24,39 +21,51 @@ const MODES = [
 ] as const;
 
 const NOTICES: Partial<Record<SignOutReason, string>> = {
-  expired: "Please sign in again. Anything you've logged is safe on this phone.",
+  expired: "Please sign in again. Anything you've logged is safe.",
   deleted: 'Your account and all its data have been deleted.',
 };
 
-const PASSWORD_LIMITS = API_LIMITS.SignupRequest.password;
-
-export function WelcomeScreen({ reason, email = '' }: Props): ReactElement {
+export function WelcomeScreen({ route, navigation }: AuthScreenProps<'Welcome'>): ReactElement {
+  const { reason, email = '' } = route.params;
   const [mode, setMode] = useState<WelcomeMode>(email ? 'signIn' : 'signUp');
-  const { form, submitForm } = useWelcomeForm(mode, email);
-  const { errors, isSubmitting } = form.formState;
+  const { form, isSendingCode, submitForm, sendCode } = useWelcomeForm(mode, email);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isSignUp = mode === 'signUp';
   const notice = reason && NOTICES[reason];
-
-  function validatePassword(password: string): string | undefined {
-    if (isSignUp) return validateLength(password, PASSWORD_LIMITS);
-    return password === '' ? 'Enter your password.' : undefined;
-  }
+  const ModePasswordField = isSignUp ? NewPasswordField : PasswordField;
 
   function changeMode(nextMode: WelcomeMode): void {
     setMode(nextMode);
     form.clearErrors();
   }
 
+  async function continueWithCode(isPasswordReset: boolean): Promise<void> {
+    if (!(await sendCode())) return;
+    const values = form.getValues();
+    navigation.navigate('Code', {
+      email: values.email.trim(),
+      disclaimerAccepted: values.disclaimerAccepted,
+      isPasswordReset,
+    });
+  }
+
   return (
     <ScrollScreen
       footer={
         <>
-          {errors.root?.message && <Banner accent="amber" message={errors.root.message} />}
-          <Button
+          <FormSubmit
+            control={form.control}
             label={isSignUp ? 'Create account' : 'Sign in'}
-            isLoading={isSubmitting}
             onPress={submitForm}
           />
+          {!isKeyboardVisible && (
+            <Button
+              label="E-mail me a code instead"
+              variant="secondary"
+              isLoading={isSendingCode}
+              onPress={() => continueWithCode(false)}
+            />
+          )}
         </>
       }
     >
@@ -77,33 +86,20 @@ export function WelcomeScreen({ reason, email = '' }: Props): ReactElement {
         validate={validateEmail}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
+      <ModePasswordField
         control={form.control}
         name="password"
         label="Password"
-        placeholder={
-          isSignUp ? `At least ${PASSWORD_LIMITS.minLength} characters` : 'Your password'
-        }
-        autoComplete={isSignUp ? 'new-password' : 'current-password'}
-        enterKeyHint="done"
-        validate={validatePassword}
         onSubmitEditing={submitForm}
       />
-      {isSignUp && (
-        <Controller
-          control={form.control}
-          name="disclaimerAccepted"
-          rules={{ required: 'Tick the box to continue.' }}
-          render={({ field, fieldState }) => (
-            <View>
-              <Checkbox
-                label="I've read that estimates are approximate and are not professional advice."
-                isChecked={field.value}
-                onChange={field.onChange}
-              />
-              <FieldError message={fieldState.error?.message} />
-            </View>
-          )}
+      {isSignUp ? (
+        <DisclaimerField control={form.control} name="disclaimerAccepted" />
+      ) : (
+        <Button
+          label="Forgot your password?"
+          variant="text"
+          disabled={isSendingCode}
+          onPress={() => continueWithCode(true)}
         />
       )}
     </ScrollScreen>

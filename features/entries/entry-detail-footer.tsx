@@ -6,7 +6,7 @@ import { LimitBanner } from '@/components/limit-banner';
 import { Text } from '@/components/text';
 import type { EntryActions } from '@/features/entries/use-entry-actions';
 import type { EntryDraft } from '@/features/entries/use-entry-draft';
-import { useCreditsLeft } from '@/hooks/use-credits-left';
+import { useCreditsLeft } from '@/hooks/use-credits';
 import { formatCount } from '@/utils/numbers';
 
 type Props = { draft: EntryDraft; actions: EntryActions };

@@ -1,23 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
-import { FormTextField } from '@/components/form-text-field';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
+import { ScreenIntroduction } from '@/components/screen-introduction';
 import { ScrollScreen } from '@/components/scroll-screen';
-import { Text } from '@/components/text';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { HealthLinkCard } from '@/features/health/health-link-card';
+import { NameField } from '@/features/settings/name-field';
 import { UnitsControl } from '@/features/settings/units-control';
 import { WaterTapCard } from '@/features/settings/water-tap-card';
 import { useDeviceAccess } from '@/hooks/use-device-access';
 import { useAccount } from '@/hooks/use-journal';
 import { useSession } from '@/hooks/use-session';
-import { API_LIMITS } from '@/types/api-limits';
-import { validateRequiredText } from '@/utils/validation';
 
 export function OnboardingScreen(): ReactElement {
   const { sync } = useSession();
@@ -35,28 +32,11 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <ScrollScreen footer={<Button label="Agree and start" onPress={submitForm} />}>
-      <View style={styles.introduction}>
-        <Text role="heading" variant="title">
-          Make it yours
-        </Text>
-        <Text color="textMuted">You can change all of this later in Settings.</Text>
-      </View>
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label="What should we call you?"
-        placeholder="Your name"
-        autoComplete="given-name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        validate={(text) =>
-          validateRequiredText(
-            text,
-            API_LIMITS.AccountUpdate.displayName,
-            'Enter a name. Any name will do.',
-          )
-        }
+      <ScreenIntroduction
+        title="Make it yours"
+        message="You can change all of this later in Settings."
       />
+      <NameField control={form.control} />
       <Field label="Units">
         <UnitsControl units={units} onChange={setUnits} />
       </Field>
@@ -73,7 +53,3 @@ export function OnboardingScreen(): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, marginTop: spacing.lg },
-});

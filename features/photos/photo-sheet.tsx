@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { FormSubmit } from '@/components/form-submit';
 import { FormTextField } from '@/components/form-text-field';
 import { Sheet } from '@/components/sheet';
 import { Photo } from '@/features/photos/photo';
 import { PhotoOriginList } from '@/features/photos/photo-origin-list';
-import { useCreditsLeft } from '@/hooks/use-credits-left';
+import { useCreditsLeft } from '@/hooks/use-credits';
 import { useServices } from '@/hooks/use-services';
 import { useSession, useStatus } from '@/hooks/use-session';
 import { getLocalDateTime } from '@/services/device/clock';
@@ -28,7 +28,7 @@ export function PhotoSheet({ date, initialResult, onClose }: Props): ReactElemen
   const [result, setResult] = useState(initialResult);
   const {
     control,
-    formState: { errors, isSubmitting },
+
     setError,
     handleSubmit,
   } = useForm({ defaultValues: { note: '' } });
@@ -66,14 +66,12 @@ export function PhotoSheet({ date, initialResult, onClose }: Props): ReactElemen
       hasUnsavedChanges
       onClose={onClose}
       footer={
-        <>
-          {errors.root?.message && <Banner accent="amber" message={errors.root.message} />}
-          <Button
-            label={canEstimateNow ? 'Estimate this plate' : 'Save photo'}
-            isLoading={isSubmitting}
-            onPress={handleSubmit(({ note }) => logPhoto(result.uri, note.trim()))}
-          />
-        </>
+        <FormSubmit
+          control={control}
+          label={canEstimateNow ? 'Estimate this plate' : 'Save photo'}
+
+          onPress={handleSubmit(({ note }) => logPhoto(result.uri, note.trim()))}
+        />
       }
     >
       <Photo source={{ uri: result.uri }} variant="full" />

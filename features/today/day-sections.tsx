@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme';
 import { HabitSection } from '@/features/habits/habit-section';
 import { HabitSheet } from '@/features/habits/habit-sheet';
 import { MetricsSection } from '@/features/metrics/metrics-section';
+import { DayReadingCard } from '@/features/readings/day-reading-card';
 import { GymSection } from '@/features/routines/gym-section';
 import { useNextRoutine } from '@/features/routines/use-next-routine';
 import { useJournal } from '@/hooks/use-journal';
@@ -22,6 +23,7 @@ export function DaySections({ date }: { date: string }): ReactElement {
   const [isAddingHabit, setIsAddingHabit] = useState(false);
   return (
     <View style={styles.sections}>
+      <DayReadingCard date={date} />
       {hasHabits && <HabitSection date={date} />}
       {nextRoutine && <GymSection routine={nextRoutine} />}
       {!(hasHabits && nextRoutine) && (

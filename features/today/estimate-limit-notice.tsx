@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LimitBanner } from '@/components/limit-banner';
 import { spacing } from '@/constants/theme';
-import { useCreditsLeft } from '@/hooks/use-credits-left';
+import { useCreditsLeft } from '@/hooks/use-credits';
 import { useSession, useStatus } from '@/hooks/use-session';
 
 /** Shows from the first entry that a limit left without an estimate, until credits are back. */

@@ -21,5 +21,7 @@ export function describeError(error: unknown, messagesByCode: Record<string, str
   if (error.code === null) return "Couldn't reach Dayleaf. Check your connection and try again.";
   if (error.code === 'rate_limited')
     return "That's a lot of tries in a row. Wait a few minutes, then try again.";
+  if (error.code === 'assistant_unavailable')
+    return "The assistant isn't answering right now. This try cost you nothing.";
   return messagesByCode[error.code] ?? "That didn't work this time. Please try again in a moment.";
 }

@@ -1,4 +1,4 @@
-import { type ApiClient, LONG_TIMEOUT_MS } from '@/services/api/client';
+import type { ApiClient } from '@/services/api/client';
 import type { Schemas } from '@/types/api';
 
 export function signUp(
@@ -19,6 +19,13 @@ export function revokeToken(api: ApiClient): Promise<unknown> {
   return api.request((http) => http.POST('/auth/logout'));
 }
 
-export function deleteAccount(api: ApiClient): Promise<unknown> {
-  return api.request((http) => http.DELETE('/account'), { timeoutMs: LONG_TIMEOUT_MS });
+export function requestCode(api: ApiClient, email: string): Promise<unknown> {
+  return api.request((http) => http.POST('/auth/code/request', { body: { email } }));
+}
+
+export function verifyCode(
+  api: ApiClient,
+  body: Schemas['CodeVerification'],
+): Promise<Schemas['SessionResponse']> {
+  return api.request((http) => http.POST('/auth/code/verify', { body }));
 }

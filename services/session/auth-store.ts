@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { deleteAccount, revokeToken } from '@/services/api/auth';
+import { deleteAccount } from '@/services/api/account';
+import { revokeToken } from '@/services/api/auth';
 import type { Services } from '@/services/services';
 import { openSession, type Session } from '@/services/session/session';
 import {
@@ -32,7 +33,7 @@ export type AuthState = {
 };
 
 export function createAuthStore(services: Services): StoreApi<AuthState> {
-  const { storage, photoSource, notifier } = services;
+  const { storage, photoSource, notifier, fileSharer } = services;
   // The server closes the socket as unauthorized before it answers the deletion request.
   let isDeletingAccount = false;
 
@@ -71,6 +72,7 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
         removeUserData(storage, session.userId),
         photoSource.clearDownloads(),
         notifier.replaceReminders([]),
+        fileSharer.deleteSharedFiles(),
       ]);
     }
 

@@ -52,6 +52,8 @@ export function isAffected(resource: Resource, { topic, date }: Change): boolean
     case 'account':
       // An estimate spends or refunds a credit.
       return topic === 'account' || topic === 'entries';
+    case 'chat':
+      return false;
     case 'frequentMeals':
       return topic === 'entries';
     case 'habits':

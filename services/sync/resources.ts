@@ -1,12 +1,13 @@
+import { fetchChatPage } from '@/services/api/chat';
 import type { ApiClient } from '@/services/api/client';
 import { getDay, getPeriodKey, type Journal, updateDay } from '@/store/journal';
-import { cacheDay, cachePeriod, reuseIfEqual } from '@/store/snapshot-cache';
+import { cacheDay, cacheReading, cacheSummary, reuseIfEqual } from '@/store/snapshot-cache';
 import type { HabitCheck, Period } from '@/types/api';
 import { addDays, listPeriodDates } from '@/utils/dates';
 
 /** A part of the snapshot that one GET request fills. */
 export type Resource =
-  | { type: 'account' | 'habits' | 'routines' | 'frequentMeals' }
+  | { type: 'account' | 'habits' | 'routines' | 'frequentMeals' | 'chat' }
   | { type: 'day'; date: string }
   | { type: 'habitWeek'; startDate: string }
   | { type: 'summary' | 'reading'; period: Period; startDate: string };
@@ -42,6 +43,10 @@ export async function fetchResource(api: ApiClient, resource: Resource): Promise
       const frequentMeals = await api.request((http) => http.GET('/meals/frequent'));
       return (snapshot) => ({ ...snapshot, frequentMeals });
     }
+    case 'chat': {
+      const chat = await fetchChatPage(api);
+      return (snapshot) => ({ ...snapshot, chat: reuseIfEqual(snapshot.chat, chat) });
+    }
     case 'day': {
       const path = { date: resource.date };
       const day = await api.request((http) => http.GET('/days/{date}', { params: { path } }));
@@ -55,18 +60,12 @@ export async function fetchResource(api: ApiClient, resource: Resource): Promise
     case 'summary': {
       const query = { period: resource.period, startDate: resource.startDate };
       const summary = await api.request((http) => http.GET('/summaries', { params: { query } }));
-      return (snapshot) => ({
-        ...snapshot,
-        summaries: cachePeriod(snapshot.summaries, getPeriodKey(query), summary),
-      });
+      return (snapshot) => cacheSummary(snapshot, summary);
     }
     case 'reading': {
       const query = { period: resource.period, startDate: resource.startDate };
       const reading = await api.request((http) => http.GET('/readings', { params: { query } }));
-      return (snapshot) => ({
-        ...snapshot,
-        readings: cachePeriod(snapshot.readings, getPeriodKey(query), reading),
-      });
+      return (snapshot) => cacheReading(snapshot, query, reading);
     }
   }
 }

@@ -1,16 +1,19 @@
 import { type Clock, getLocalDateTime } from '@/services/device/clock';
 import type { Socket } from '@/services/services';
 import { buildAccount, EGGS, TOAST } from '@/test/factories';
+import { assistantRoutes } from '@/test/fake-server/assistant-routes';
 import { entryRoutes } from '@/test/fake-server/entry-routes';
 import { FakeHttpError, type FakeRoutes, type FakeUser } from '@/test/fake-server/fake-user';
 import { habitRoutes } from '@/test/fake-server/habit-routes';
 import { metricRoutes } from '@/test/fake-server/metric-routes';
 import { routineRoutes } from '@/test/fake-server/routine-routes';
+import { summaryRoutes } from '@/test/fake-server/summary-routes';
 import type { Account, Change } from '@/types/api';
 import { addDays } from '@/utils/dates';
 import { sumNutrition } from '@/utils/nutrition';
 
 export const PASSWORD = 'correct horse';
+export const SIGN_IN_CODE = '123456';
 
 async function readBody(request: Request) {
   if (request.headers.get('Content-Type')?.startsWith('multipart/'))
@@ -49,6 +52,18 @@ export class FakeServer {
       if (!user) throw new FakeHttpError(401, 'invalid_credentials');
       return this.createCredentials(user);
     },
+    'POST /auth/code/request': () => undefined,
+    'POST /auth/code/verify': ({ body: { email, code, disclaimerAccepted } }) => {
+      const user = this.users.find(({ account }) => account.email === email);
+      if (code !== SIGN_IN_CODE) throw new FakeHttpError(401, 'invalid_code');
+      if (!user && !disclaimerAccepted) throw new FakeHttpError(422, 'disclaimer_required');
+      return this.createCredentials(user ?? this.addUser({ email, hasPassword: false }));
+    },
+    'PUT /account/password': ({ user, body }) => {
+      if (body.currentPassword && body.currentPassword !== user.password)
+        throw new FakeHttpError(403, 'wrong_password');
+      user.password = body.newPassword;
+    },
     'POST /auth/logout': () => undefined,
     'GET /account': ({ user }) => user.account,
     'PATCH /account': ({ user, body }) => Object.assign(user.account, body),
@@ -60,6 +75,8 @@ export class FakeServer {
     ...metricRoutes,
     ...habitRoutes,
     ...routineRoutes,
+    ...summaryRoutes,
+    ...assistantRoutes,
   };
 
   constructor(private readonly clock: Clock) {}
@@ -74,6 +91,8 @@ export class FakeServer {
       habits: [],
       habitChecks: [],
       routines: [],
+      readings: [],
+      chatMessages: [],
     };
     this.users.push(user);
     return user;

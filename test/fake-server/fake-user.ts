@@ -1,4 +1,14 @@
-import type { Account, Day, Entry, Habit, HabitCheck, Metrics, Routine } from '@/types/api';
+import type {
+  Account,
+  ChatMessage,
+  Day,
+  Entry,
+  Habit,
+  HabitCheck,
+  Metrics,
+  Reading,
+  Routine,
+} from '@/types/api';
 
 /** Everything that the fake server holds for one account. */
 export type FakeUser = {
@@ -10,6 +20,8 @@ export type FakeUser = {
   habits: Habit[];
   habitChecks: HabitCheck[];
   routines: Routine[];
+  readings: Reading[];
+  chatMessages: ChatMessage[];
 };
 
 export type FakeRequest = { user: FakeUser; params: Record<string, any>; body: any };

@@ -28,7 +28,7 @@ test.each([
 });
 
 test('a date is formatted in the device locale', () => {
-  expect(formatDate('2027-01-12', 'dayMonth')).toBe('12 January');
+  expect(formatDate('2027-01-12', 'dayMonthYear')).toBe('12 Jan 2027');
 });
 
 test('a time is formatted in the device locale', () => {

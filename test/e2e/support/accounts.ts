@@ -67,3 +67,12 @@ export async function seedEntries(
     await expect.poll(listStatuses).not.toContain('pending');
   }
 }
+
+export async function createPremiumAccount() {
+  const account = await createAccount();
+  const user = await account.callApi('POST', '/billing/purchases', {
+    productId: 'premium_monthly',
+    receipt: `sandbox:${randomUUID()}`,
+  });
+  return { ...account, user };
+}

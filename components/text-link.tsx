@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { sizes, typography } from '@/constants/theme';
+
+export type TextLinkProps = { label: string; accessibilityLabel?: string; onPress: () => void };
+
+const HIT_SLOP = (sizes.touchTarget - typography.label.lineHeight) / 2;
+
+export function TextLink({
+  label,
+  accessibilityLabel = label,
+  onPress,
+}: TextLinkProps): ReactElement {
+  return (
+    <Touchable aria-label={accessibilityLabel} hitSlop={HIT_SLOP} onPress={onPress}>
+      <Text variant="label" color="primary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
