@@ -1,18 +1,21 @@
+"""Re-encodes an upload in a child process.
+
+Decoding 50 megapixels can take several hundred megabytes, which a long-lived process does not
+return to the system. A decoder that crashes or runs out of memory also fails only its own upload.
+"""
+
 import asyncio
+import subprocess
+import sys
 from concurrent.futures import ThreadPoolExecutor
-from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
-
 from dayleaf.errors import ApiError, TooLargeError
+from dayleaf.photos import converter
 
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_MEGAPIXELS = 50
-MAX_STORED_SIZE = (1600, 1600)
-JPEG_QUALITY = 85
+CONVERSION_TIMEOUT_SECONDS = 60
 
-# One thread bounds memory: a decoded PNG of 50 megapixels takes 200 MB.
+# The thread count is the number of child processes, and so bounds their memory.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photos")
 
 
@@ -23,24 +26,19 @@ class InvalidImageError(ApiError):
 
 async def encode_photo(upload: BinaryIO) -> bytes:
     """Return `upload` as an upright JPEG without metadata, no larger than MAX_STORED_SIZE."""
-    try:
-        return await asyncio.get_running_loop().run_in_executor(_executor, _encode_jpeg, upload)
-    except Image.DecompressionBombError:
-        raise TooLargeError(f"photo exceeds {MAX_MEGAPIXELS} megapixels.") from None
-    except Exception as error:
-        # Pillow's decoders report a damaged file through many unrelated exception types.
-        raise InvalidImageError("photo is not a valid JPEG, PNG or WebP image.") from error
+    result = await asyncio.get_running_loop().run_in_executor(_executor, _run_converter, upload)
+    if result.returncode == converter.TOO_LARGE_EXIT_CODE:
+        raise TooLargeError(f"photo exceeds {converter.MAX_MEGAPIXELS} megapixels.")
+    if result.returncode == converter.INVALID_IMAGE_EXIT_CODE:
+        raise InvalidImageError("photo is not a valid JPEG, PNG or WebP image.")
+    result.check_returncode()
+    return result.stdout
 
 
-def _encode_jpeg(upload: BinaryIO) -> bytes:
-    with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
-        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-            raise Image.DecompressionBombError
-        image.thumbnail(MAX_STORED_SIZE)
-        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
-    # A new image carries over pixels alone, and puts transparent ones on white.
-    output_image = Image.new("RGB", upright_image.size, "white")
-    output_image.paste(upright_image, mask=upright_image)
-    output = BytesIO()
-    output_image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+def _run_converter(upload: BinaryIO) -> subprocess.CompletedProcess[bytes]:
+    return subprocess.run(
+        [sys.executable, converter.__file__],
+        input=upload.read(),
+        capture_output=True,
+        timeout=CONVERSION_TIMEOUT_SECONDS,
+    )

@@ -123,6 +123,12 @@ async def test_a_transparent_png_is_stored_as_a_jpeg_on_white(client):
     assert (image.format, image.getpixel((0, 0))) == ("JPEG", (255, 255, 255))
 
 
+async def test_a_16_bit_png_keeps_its_brightness(client):
+    image = await store_image(client, encode_image(Image.new("I;16", (8, 8), 2**15), "PNG"))
+
+    assert image.getpixel((0, 0)) == (128, 128, 128)
+
+
 @pytest.mark.parametrize(
     "content", [b"", b"%PDF-1.7", encode_image()[:-20]], ids=["empty", "pdf", "truncated"]
 )
