@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -37,3 +38,6 @@ class User(Base):
 
     def get_tier(self, now: datetime) -> Tier:
         return Tier.PREMIUM if self.premium_until and now < self.premium_until else Tier.FREE
+
+    def convert_to_local_time(self, instant: datetime) -> datetime:
+        return instant.astimezone(ZoneInfo(self.time_zone))

@@ -1,5 +1,4 @@
 from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,7 +15,7 @@ MAX_TURN_LENGTH = 800
 async def build_chat_facts(
     session: AsyncSession, user: User, history: list[ChatMessageResponse], text: str, now: datetime
 ) -> ChatFacts:
-    local_now = now.astimezone(ZoneInfo(user.time_zone))
+    local_now = user.convert_to_local_time(now)
     [today] = await aggregate_days(session, user.id, DateRange(local_now.date(), local_now.date()))
     return ChatFacts(
         hide_calories=user.hide_calories,

@@ -119,6 +119,9 @@ async def request_estimate(
     session: AsyncSession, user: User, entry_id: UUID, now: dt.datetime
 ) -> Entry:
     entry = await get_owned_row(session, Entry, user.id, entry_id)
+    if entry.source in (EntrySource.HEALTH, EntrySource.ROUTINE):
+        # The text is only a title, so an estimate would erase the measured numbers.
+        raise InvalidRequestError(f"An entry with source {entry.source} cannot be estimated.")
     if entry.status is not EntryStatus.PENDING:
         await create_job(session, user, entry, now, reuses_meal=False)
         record_entry_change(session, entry, now)

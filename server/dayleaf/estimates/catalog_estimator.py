@@ -8,11 +8,12 @@ from dayleaf.estimates.activities.activity_parser import (
     parse_activity,
     parse_leisure,
 )
-from dayleaf.estimates.estimator import EntryKind, Estimate, EstimateError
+from dayleaf.estimates.estimator import EntryKind, Estimate, EstimatedItem, EstimateError
 from dayleaf.estimates.foods.catalog import FoodCatalog
 from dayleaf.estimates.foods.meal_parser import parse_meal
 from dayleaf.estimates.foods.tokens import tokenize
 from dayleaf.estimates.kind_detection import detect_kind, strip_context_clauses
+from dayleaf.estimates.mixed_entries import MixedEntry, split_mixed_entry
 from dayleaf.estimates.time_words import strip_time_words
 from dayleaf.estimates.validation import validate_estimate
 
@@ -39,6 +40,9 @@ class CatalogEstimator:
         return CatalogResult(validate_estimate(estimate), is_exact)
 
     def _parse_by_kind(self, text: str, kind: EntryKind | None) -> CatalogResult:
+        if kind in (None, EntryKind.FOOD) and (parts := split_mixed_entry(text, self.catalog)):
+            return self._parse_mixed_entry(parts)
+
         tokens = tokenize(text)
         match kind or detect_kind(text, self.catalog):
             case EntryKind.FOOD:
@@ -52,3 +56,12 @@ class CatalogEstimator:
             case EntryKind.LEISURE:
                 is_exact = kind is EntryKind.LEISURE or is_fully_parsed(tokens)
                 return CatalogResult(parse_leisure(tokens), is_exact)
+
+    def _parse_mixed_entry(self, parts: MixedEntry) -> CatalogResult:
+        meal = parse_meal(parts.meal_text, self.catalog)
+        activity_items = (
+            EstimatedItem(text[0].upper() + text[1:], quantity="", grams=None, nutrition=None)
+            for text in parts.activity_texts
+        )
+        estimate = Estimate(EntryKind.FOOD, (*meal.items, *activity_items))
+        return CatalogResult(estimate, is_exact=False)

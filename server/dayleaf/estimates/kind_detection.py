@@ -18,7 +18,7 @@ _CONTEXT_CLAUSE = re.compile(
     r".*?(?=[,;:]\s|\b(?:i|had|ate|drank|and|with)\b|$)",
     re.IGNORECASE,
 )
-_EATING_VERBS = {"ate", "eating", "drank", "drinking", "had", "snacked"}
+EATING_VERBS = {"ate", "eating", "drank", "drinking", "had", "snacked"}
 _NOUN_PHRASE_ENDS = {
     "a", "an", "the", "my", "to", "for", "with", "at", "in", "on", "about", "over", "from", "and",
     "then", "after", "before", "while", ",", ".", ";", ":",
@@ -34,7 +34,7 @@ def detect_kind(text: str, catalog: FoodCatalog) -> EntryKind:
         return EntryKind.FOOD if is_food else _get_kind(keywords[0])
 
     measures = find_measures(tokens)
-    if not (measures or is_fully_parsed(tokens)) or _contains_food(tokens, catalog):
+    if not (measures or is_fully_parsed(tokens)) or contains_food(tokens, catalog):
         return EntryKind.FOOD
     if sum_measures(measures, Dimension.KILOMETRES):
         return EntryKind.ACTIVITY
@@ -49,7 +49,7 @@ def strip_context_clauses(text: str, catalog: FoodCatalog) -> str:
 
     def replace_clause(clause: re.Match[str]) -> str:
         tokens = tokenize(clause[0])
-        return "" if find_keywords(tokens) and not _contains_food(tokens, catalog) else clause[0]
+        return "" if find_keywords(tokens) and not contains_food(tokens, catalog) else clause[0]
 
     return _CONTEXT_CLAUSE.sub(replace_clause, text)
 
@@ -60,19 +60,19 @@ def _get_kind(keyword: Keyword) -> EntryKind:
 
 def _is_food_subject(tokens: Sequence[str], keyword: Keyword, catalog: FoodCatalog) -> bool:
     # Leisure has no energy figure to lose, so "watched a film and ate popcorn" is food.
-    if keyword.activity_type is None and _EATING_VERBS.intersection(tokens):
-        return _contains_food(tokens, catalog)
+    if keyword.activity_type is None and EATING_VERBS.intersection(tokens):
+        return contains_food(tokens, catalog)
     preceding = [token for token in tokens[: keyword.start_index] if token != "playing"]
     following = tokens[keyword.end_index :]
     is_one_word = keyword.end_index - keyword.start_index == 1
     is_homonym = is_one_word and parse_meal(tokens[keyword.start_index], catalog).is_exact
     if find_measures(tokens):
         # "Squash for 40 minutes" is a sport, unless another food is beside it.
-        return is_homonym and _contains_food([*preceding, ",", *following], catalog)
+        return is_homonym and contains_food([*preceding, ",", *following], catalog)
     # A food before the keyword or in its noun phrase is the subject: "movie popcorn".
     noun_phrase = takewhile(lambda token: token not in _NOUN_PHRASE_ENDS, following)
-    return is_homonym or _contains_food([*preceding, *noun_phrase], catalog)
+    return is_homonym or contains_food([*preceding, *noun_phrase], catalog)
 
 
-def _contains_food(tokens: Sequence[str], catalog: FoodCatalog) -> bool:
+def contains_food(tokens: Sequence[str], catalog: FoodCatalog) -> bool:
     return any(item.nutrition for item in parse_meal(" ".join(tokens), catalog).items)

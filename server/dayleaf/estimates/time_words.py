@@ -18,6 +18,8 @@ class _DayPart:
 
 
 _NIGHT_END_HOUR = 5
+# After midnight, a time further ahead than this, such as "for dinner", is on the previous date.
+_MAX_LEAD_TIME = timedelta(hours=6)
 _NIGHT = _DayPart(time(21), 18, _NIGHT_END_HOUR)
 _DINNER = _DayPart(time(19), 17, 23)
 _DAY_PARTS = {
@@ -101,27 +103,17 @@ _PART_HINT = re.compile(
 _SEPARATORS = " \t\n,;:-\u2013\u2014"
 
 
-def resolve_entry_time(text: str, written_at: datetime) -> datetime:
-    """Return the naive local time that `text` refers to, or `written_at` if it names none."""
-    fields: dict[str, str] = {}
-    for match in reversed(_find_matches(text)):
-        fields |= {name: value.lower() for name, value in match.groupdict().items() if value}
-    if fields and (hint := _PART_HINT.search(strip_time_words(text))):
-        is_origin = _EXCLUDED_PREFIX.search(hint.string, 0, hint.start())
-        fields.setdefault("part", "" if is_origin else hint[0].lower())
+def resolve_entry_time(text: str, written_at: datetime, *, is_today: bool) -> datetime:
+    """Return the naive local time that `text` refers to, or `written_at` if it names none.
 
-    elapsed = _read_elapsed_time(fields, written_at)
-    resolved, days_ago = written_at - elapsed, elapsed.days
-    part = _DAY_PARTS.get(fields.get("part", ""))
-    clock_time = _read_clock_time(fields, part, None if days_ago else written_at.hour)
-    if clock_time is not None:
-        if days_ago and part is _NIGHT and clock_time.hour < _NIGHT_END_HOUR:
-            resolved += timedelta(days=1)
-        return datetime.combine(resolved, clock_time)
-    if part is None or (days_ago == 0 and part.contains_hour(written_at.hour)):
-        return resolved
-    offset = _MEAL_OFFSETS.get(fields.get("offset", ""), timedelta())
-    return datetime.combine(resolved, part.typical_time) + offset
+    `is_today` is false if the user chose the date of `written_at` by opening another day.
+    """
+    fields = _read_fields(text)
+    resolved_at = _resolve_fields(fields, written_at)
+    is_after_midnight = is_today and written_at.hour < _NIGHT_END_HOUR
+    if is_after_midnight and "weekday" not in fields and resolved_at - written_at > _MAX_LEAD_TIME:
+        return resolved_at - timedelta(days=1)
+    return resolved_at
 
 
 def strip_time_words(text: str) -> str:
@@ -137,6 +129,31 @@ def strip_time_words(text: str) -> str:
         else:
             text = f"{before} {after}"
     return text.strip()
+
+
+def _read_fields(text: str) -> dict[str, str]:
+    fields: dict[str, str] = {}
+    for match in reversed(_find_matches(text)):
+        fields |= {name: value.lower() for name, value in match.groupdict().items() if value}
+    if fields and (hint := _PART_HINT.search(strip_time_words(text))):
+        is_origin = _EXCLUDED_PREFIX.search(hint.string, 0, hint.start())
+        fields.setdefault("part", "" if is_origin else hint[0].lower())
+    return fields
+
+
+def _resolve_fields(fields: dict[str, str], written_at: datetime) -> datetime:
+    elapsed = _read_elapsed_time(fields, written_at)
+    resolved, days_ago = written_at - elapsed, elapsed.days
+    part = _DAY_PARTS.get(fields.get("part", ""))
+    clock_time = _read_clock_time(fields, part, None if days_ago else written_at.hour)
+    if clock_time is not None:
+        if days_ago and part is _NIGHT and clock_time.hour < _NIGHT_END_HOUR:
+            resolved += timedelta(days=1)
+        return datetime.combine(resolved, clock_time)
+    if part is None or (days_ago == 0 and part.contains_hour(written_at.hour)):
+        return resolved
+    offset = _MEAL_OFFSETS.get(fields.get("offset", ""), timedelta())
+    return datetime.combine(resolved, part.typical_time) + offset
 
 
 def _find_matches(text: str) -> list[re.Match[str]]:

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dayleaf.accounts.models import User
 from dayleaf.entries.models import Entry, EntryStatus
 from dayleaf.entries.numbers import apply_numbers
 from dayleaf.entries.schemas import EntryItem, EntryNumbers
@@ -53,7 +54,7 @@ async def finish_job(
         apply_numbers(entry, result.kind, result.numbers)
         entry.status = EntryStatus.PARSED
     if entry.follows_time_words:
-        _apply_time_words(session, entry)
+        await _apply_time_words(session, entry)
     record_entry_change(session, entry, now)
     await session.delete(job)
 
@@ -72,9 +73,11 @@ def _convert_item(item: EstimatedItem) -> EntryItem:
     )
 
 
-def _apply_time_words(session: AsyncSession, entry: Entry) -> None:
+async def _apply_time_words(session: AsyncSession, entry: Entry) -> None:
+    user = await session.get_one(User, entry.user_id)
+    is_today = entry.date == user.convert_to_local_time(entry.created_at).date()
     written_at = dt.datetime.combine(entry.date, entry.time)
-    resolved_at = resolve_entry_time(entry.raw_text, written_at)
+    resolved_at = resolve_entry_time(entry.raw_text, written_at, is_today=is_today)
     if not MIN_DATE <= resolved_at.date() <= MAX_DATE:
         resolved_at = written_at
     move_entry(session, entry, resolved_at.date(), resolved_at.time())

@@ -4,7 +4,6 @@ import datetime as dt
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -34,7 +33,7 @@ MAX_DISTINCT_TEXT_COUNT = 200
 async def build_reading_facts(
     session: AsyncSession, user: User, period: Period, date_range: DateRange, now: dt.datetime
 ) -> ReadingFacts:
-    today = now.astimezone(ZoneInfo(user.time_zone)).date()
+    today = user.convert_to_local_time(now).date()
     if period is Period.DAY:
         return await _build_day_reading_facts(session, user, date_range.start_date, today)
 

@@ -8,7 +8,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from dayleaf.estimates.catalog_estimator import CatalogEstimator
-from dayleaf.estimates.estimator import EntryKind, Estimate, EstimateError
+from dayleaf.estimates.estimator import EntryKind, Estimate, EstimatedItem, EstimateError
 from dayleaf.estimates.foods.catalog import load_catalog
 from dayleaf.estimates.kind_detection import detect_kind
 from dayleaf.estimates.time_words import resolve_entry_time
@@ -72,6 +72,10 @@ def test_food_is_detected(text):
         "squash for 40 minutes",
         "open water swim",
         "salsa dancing",
+        "had a good run",
+        "push ups, dips and planks",
+        "walked to the shop for milk and bread",
+        "ran 5k, no banana",
     ],
 )
 async def test_activity_is_detected(estimator, text):
@@ -106,6 +110,32 @@ async def test_time_words_and_context_do_not_change_a_meal(estimator, suffix):
     expected = await estimator.estimate_text("a banana", None)
 
     assert await estimator.estimate_text(f"a banana {suffix}", None) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_activity"),
+    [
+        ("ran 5k, then ate a banana", "Ran 5k"),
+        ("ate a banana then ran 5,5 km", "Ran 5,5 km"),
+        ("banana and 30 min yoga", "30 min yoga"),
+        ("walked to the shop and had a banana", "Walked to the shop"),
+        ("read for an hour with a banana", "Read for an hour"),
+    ],
+)
+async def test_an_activity_beside_a_meal_is_an_item_without_an_estimate(
+    estimator, text, expected_activity
+):
+    [banana] = (await estimator.estimate_text("a banana", None)).items
+
+    estimate = await estimator.estimate_text(text, None)
+
+    assert estimate.items == (banana, EstimatedItem(expected_activity, "", None, None))
+
+
+async def test_the_activity_kind_keeps_the_workout_of_a_mixed_text(estimator):
+    estimate = await estimator.estimate_text("ran 5k, then ate a banana", EntryKind.ACTIVITY)
+
+    assert estimate.distance_km == 5
 
 
 async def test_unknown_food_beside_a_known_one_has_no_estimate(estimator):
@@ -155,4 +185,4 @@ def test_any_text_gives_a_valid_estimate_or_an_estimate_error(estimator, text, k
 def test_any_text_resolves_to_the_written_date_or_an_earlier_one(text):
     written_at = datetime.fromisoformat("2027-01-12 00:00")
 
-    assert resolve_entry_time(text, written_at) < written_at + timedelta(days=1)
+    assert resolve_entry_time(text, written_at, is_today=True) < written_at + timedelta(days=1)

@@ -7,7 +7,7 @@ from dayleaf.estimates.time_words import resolve_entry_time, strip_time_words
 
 def resolve_on_tuesday(text, written_time="21:40"):
     written_at = datetime.fromisoformat(f"2027-01-12 {written_time}")
-    return resolve_entry_time(text, written_at).strftime("%d %H:%M")
+    return resolve_entry_time(text, written_at, is_today=True).strftime("%d %H:%M")
 
 
 @pytest.mark.parametrize(
@@ -146,3 +146,14 @@ def test_similar_words_are_not_time_words(text):
 )
 def test_stripping_keeps_the_remaining_text_as_typed(text, expected):
     assert strip_time_words(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("pasta for dinner", "11 19:00"), ("pizza at 11pm", "11 23:00")]
+)
+def test_an_evening_that_is_logged_after_midnight_is_on_the_previous_date(text, expected):
+    assert resolve_on_tuesday(text, "00:30") == expected
+
+
+def test_an_early_breakfast_stays_on_its_date():
+    assert resolve_on_tuesday("eggs for breakfast", "04:30") == "12 08:00"

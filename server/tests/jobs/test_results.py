@@ -1,14 +1,19 @@
 import asyncio
 import math
+from datetime import datetime
 
 import pytest
 
 from dayleaf.estimates.estimator import EntryKind, Estimate, EstimatedItem, EstimateError
 from tests.support.api import (
+    build_workout,
     create_entry,
+    create_gym_session,
     get_day,
     get_only_entry,
     get_usage,
+    import_health_data,
+    read_validation_message,
     request_estimate,
     update_entry,
 )
@@ -166,3 +171,30 @@ async def test_time_words_never_move_an_entry_out_of_the_date_range(client, run_
     await run_jobs()
 
     assert (await get_only_entry(client, "2000-01-01"))["status"] == "parsed"
+
+
+@pytest.mark.parametrize("date", ["2027-01-12", "2027-01-11"], ids=["today", "previous day"])
+async def test_dinner_that_is_logged_after_midnight_is_on_the_previous_date(
+    client, clock, run_jobs, date
+):
+    clock.now = datetime.fromisoformat("2027-01-12 00:30+01:00")
+    await client.patch("/account", json={"timeZone": "Europe/Berlin"})
+    await create_entry(client, rawText="pasta for dinner", date=date, time="00:30")
+
+    await run_jobs()
+
+    assert (await get_only_entry(client, "2027-01-11"))["time"] == "19:00"
+
+
+@pytest.mark.parametrize(
+    "create_workout",
+    [create_gym_session, lambda client: import_health_data(client, [build_workout()])],
+    ids=["gym session", "health import"],
+)
+async def test_a_measured_workout_cannot_be_estimated(client, create_workout):
+    await create_workout(client)
+    entry = await get_only_entry(client)
+
+    response = await client.post(f"/entries/{entry['id']}/estimate")
+
+    assert "cannot be estimated" in read_validation_message(response)
