@@ -1,6 +1,9 @@
-"""Prepares PostgreSQL and Redis for the dev server and the tests, or exits with one line."""
+"""Prepares PostgreSQL and Redis for development, tests and benchmarks, or exits with one line."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from urllib.parse import urlsplit
+from uuid import uuid4
 
 import psycopg
 import redis
@@ -11,7 +14,7 @@ from psycopg import sql
 from dayleaf.broker import REDIS_ERRORS, REDIS_TIMEOUT_SECONDS
 from dayleaf.database import CONNECT_TIMEOUT_SECONDS, parse_database_url
 from dayleaf.settings import Settings
-from dev.settings import SERVER_DIRECTORY
+from dev.settings import SERVER_DIRECTORY, DevSettings
 
 
 def check_redis(settings: Settings) -> None:
@@ -30,7 +33,7 @@ def create_database(settings: Settings) -> None:
     """Create the database of DATABASE_URL unless it exists."""
     url = parse_database_url(settings.database_url)
     try:
-        with _connect_to_server(settings) as connection:
+        with connect_to_database(settings, "postgres") as connection:
             query = "SELECT 1 FROM pg_database WHERE datname = %s"
             if not connection.execute(query, [url.database]).fetchone():
                 statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
@@ -43,12 +46,6 @@ def create_database(settings: Settings) -> None:
         ) from None
 
 
-def drop_database(settings: Settings) -> None:
-    name = sql.Identifier(str(parse_database_url(settings.database_url).database))
-    with _connect_to_server(settings) as connection:
-        connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(name))
-
-
 def create_alembic_config(settings: Settings) -> Config:
     return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"settings": settings})
 
@@ -59,11 +56,29 @@ def provision_storage(settings: Settings) -> None:
     command.upgrade(create_alembic_config(settings), "head")
 
 
-def _connect_to_server(settings: Settings) -> psycopg.Connection:
-    url = parse_database_url(settings.database_url).set(drivername="postgresql")
+@contextmanager
+def open_temporary_database(name_prefix: str) -> Iterator[DevSettings]:
+    """Create and migrate a database on the server of DATABASE_URL, and drop it on exit."""
+    name = f"{name_prefix}_{uuid4().hex}"
+    url = parse_database_url(DevSettings().database_url).set(database=name)
+    settings = DevSettings(
+        database_url=url.render_as_string(hide_password=False), redis_namespace=name
+    )
+    create_database(settings)
+    try:
+        provision_storage(settings)
+        yield settings
+    finally:
+        with connect_to_database(settings, "postgres") as connection:
+            statement = sql.SQL("DROP DATABASE {} WITH (FORCE)")
+            connection.execute(statement.format(sql.Identifier(name)))
+
+
+def connect_to_database(settings: Settings, name: str | None = None) -> psycopg.Connection:
+    """Connect in autocommit mode to the database of `settings`, or to `name` on its server."""
+    url = parse_database_url(settings.database_url).set(drivername="postgresql", database=name)
     return psycopg.connect(
         url.render_as_string(hide_password=False),
-        dbname="postgres",
         autocommit=True,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
     )

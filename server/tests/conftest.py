@@ -14,30 +14,25 @@ from sqlalchemy import delete, select
 from dayleaf.accounts.models import User
 from dayleaf.app import create_app
 from dayleaf.auth.models import SignInCode
-from dayleaf.database import parse_database_url
 from dayleaf.jobs.runner import JobRunner
 from dayleaf.services import Services
 from dayleaf.settings import Settings
-from dev.provisioning import drop_database, provision_storage
+from dev.provisioning import open_temporary_database
 from dev.sandbox_verifier import SandboxPurchaseVerifier
-from dev.settings import DevSettings
 from dev.template_assistant import TemplateAssistant
 from tests.support.api import sign_up
 from tests.support.fakes import FakeClock, FakeEstimator, FakeMailer
 
-pytest_plugins = ["tests.llm.model_server", "tests.support.live_server"]
+pytest_plugins = ["tests.support.model_server", "tests.support.live_server"]
 
 
 @pytest.fixture(scope="session")
 def run_settings():
-    url = parse_database_url(DevSettings().database_url).set(database=f"dayleaf_test_{uuid4().hex}")
-    settings = DevSettings(database_url=url.render_as_string(hide_password=False))
     try:
-        provision_storage(settings)
+        with open_temporary_database("dayleaf_test") as settings:
+            yield settings
     except SystemExit as error:
         pytest.exit(str(error), returncode=1)
-    yield settings
-    drop_database(settings)
 
 
 @pytest.fixture

@@ -1,16 +1,10 @@
-import json
 from uuid import uuid4
 
 import pytest
 
-from dev.write_openapi import OPENAPI_PATH
-from tests.support import api, assistant_api
+from tests.support import api
+from tests.support.routes import ROUTES, create_row_for_path
 
-ROUTES = [
-    (method.upper(), path)
-    for path, operations in json.loads(OPENAPI_PATH.read_text())["paths"].items()
-    for method in operations
-]
 PUBLIC_PATHS = {
     "/auth/signup",
     "/auth/login",
@@ -20,20 +14,6 @@ PUBLIC_PATHS = {
 }
 # Valid for every route with an id in its path, since unknown fields are ignored.
 UPDATE_BODY = {"name": "Renamed", "exercises": [{"name": "Row"}], "done": True}
-
-
-async def create_reading(client):
-    await api.create_entry(client)
-    return await assistant_api.create_reading(client)
-
-
-CREATE_BY_COLLECTION = {
-    "/entries/": api.create_photo_entry,
-    "/habits/": api.create_habit,
-    "/routines/": api.create_routine,
-    "/chat/messages/": assistant_api.send_message,
-    "/readings/": create_reading,
-}
 
 
 @pytest.mark.parametrize(
@@ -49,7 +29,7 @@ async def test_every_private_route_needs_a_token(anonymous_client, method, path)
     ("method", "path"), [(method, path) for method, path in ROUTES if "{id}" in path]
 )
 async def test_another_users_row_is_a_404_on_every_route(client, other_client, method, path):
-    row = await CREATE_BY_COLLECTION[path.partition("{id}")[0]](other_client)
+    row = await create_row_for_path(other_client, path)
     url = path.format(id=row["id"], date=api.TODAY)
 
     response = await client.request(method, url, json=UPDATE_BODY)

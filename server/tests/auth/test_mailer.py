@@ -7,17 +7,7 @@ from aiosmtpd.smtp import SMTP
 from dayleaf.auth.mailer import SmtpMailer
 from dayleaf.errors import UnavailableError
 from dayleaf.settings import SmtpSettings
-
-
-class Inbox:
-    def __init__(self):
-        self.port = None
-        self.reply = "250 OK"
-        self.envelopes = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.envelopes.append(envelope)
-        return self.reply
+from tests.support.inbox import Inbox
 
 
 @pytest.fixture

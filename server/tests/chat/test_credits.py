@@ -4,9 +4,9 @@ from uuid import uuid4
 import pytest
 
 from dayleaf.llm.metering import CALL_EXPIRY, refund_expired_calls
-from tests.llm.model_server import NO_RESPONSE, HttpResponse
 from tests.support.api import get_usage, read_error, read_json
 from tests.support.assistant_api import build_model_reply, get_chat_page, post_message, send_message
+from tests.support.model_server import NO_RESPONSE, HttpResponse
 
 MESSAGE_ID = str(uuid4())
 

@@ -5,7 +5,7 @@ import pytest
 from dayleaf.estimates.estimator import EntryKind, Estimate, EstimatedItem, EstimateError
 from dayleaf.estimates.factory import create_estimator
 from dayleaf.estimates.nutrition import Nutrition
-from tests.llm.model_server import HttpResponse
+from tests.support.model_server import HttpResponse
 
 PARTLY_KNOWN_MEAL = "a banana and zorblax"
 

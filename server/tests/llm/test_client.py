@@ -5,7 +5,7 @@ from pydantic import BaseModel, Field
 
 from dayleaf.llm.client import LlmUnreachableError, LlmUnusableReplyError
 from dayleaf.llm.reply_schema import ReplyText
-from tests.llm.model_server import DISCONNECT, NO_RESPONSE, HttpResponse, create_completion
+from tests.support.model_server import DISCONNECT, NO_RESPONSE, HttpResponse, create_completion
 
 
 class Portion(BaseModel):

@@ -1,16 +1,14 @@
 """Fixtures for tests that need real sockets or the real arq worker."""
 
 import asyncio
-import json
 import socket
 from contextlib import AsyncExitStack
 
 import pytest
 import uvicorn
-from websockets.asyncio.client import connect
 
 from dayleaf.worker import run_worker
-from tests.support.waiting import receive_event
+from dev.event_client import connect_to_events
 
 
 @pytest.fixture
@@ -25,17 +23,8 @@ async def events_url(app):
 
 @pytest.fixture
 async def open_socket(events_url):
-    """Connect to /events with the token of an HTTP client."""
     async with AsyncExitStack() as stack:
-
-        async def open_with_token(client):
-            websocket = await stack.enter_async_context(connect(events_url, proxy=None))
-            token = client.headers.get("Authorization", "").removeprefix("Bearer ")
-            await websocket.send(json.dumps({"token": token}))
-            assert await receive_event(websocket) == {"type": "ready"}
-            return websocket
-
-        yield open_with_token
+        yield lambda client: stack.enter_async_context(connect_to_events(events_url, client))
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@
 import asyncio
 import json
 import threading
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
@@ -32,12 +33,17 @@ class ModelServer(ThreadingHTTPServer):
 
     def __init__(self):
         super().__init__(("127.0.0.1", 0), CompletionHandler)
-        self.requests = []
-        self.responses = [HttpResponse(400)]
+        self.base_url = f"http://127.0.0.1:{self.server_port}/v1/"
         self.received = threading.Event()
         self.stopped = threading.Event()
         # While this event is cleared, requests are recorded but not answered.
         self.responding = threading.Event()
+        self.reset_state()
+
+    def reset_state(self):
+        self.requests = []
+        self.responses = [HttpResponse(400)]
+        self.received.clear()
         self.responding.set()
 
     def set_responses(self, *responses):
@@ -49,8 +55,7 @@ class ModelServer(ThreadingHTTPServer):
         self.responses = list(responses)
 
     def create_client(self, api_key="test-key", timeout_seconds=10):
-        base_url = f"http://127.0.0.1:{self.server_port}/v1/"
-        return LlmClient(base_url, "test-model", api_key, timeout_seconds)
+        return LlmClient(self.base_url, "test-model", api_key, timeout_seconds)
 
     async def wait_for_request(self):
         assert await asyncio.to_thread(self.received.wait, timeout=30)
@@ -63,12 +68,6 @@ class ModelServer(ThreadingHTTPServer):
 
     def get_user_data(self):
         return json.loads(self.get_user_content())
-
-    def stop(self):
-        self.stopped.set()
-        self.responding.set()
-        self.shutdown()
-        self.server_close()
 
 
 class CompletionHandler(BaseHTTPRequestHandler):
@@ -99,9 +98,17 @@ class CompletionHandler(BaseHTTPRequestHandler):
         """Disable the access log."""
 
 
+@contextmanager
+def run_model_server():
+    with ModelServer() as server:
+        threading.Thread(target=server.serve_forever, args=[0.005], daemon=True).start()
+        yield server
+        server.stopped.set()
+        server.responding.set()
+        server.shutdown()
+
+
 @pytest.fixture
 def model_server():
-    server = ModelServer()
-    threading.Thread(target=server.serve_forever, args=[0.005], daemon=True).start()
-    yield server
-    server.stop()
+    with run_model_server() as server:
+        yield server
