@@ -18,6 +18,8 @@ module.exports = {
   ios: { bundleIdentifier: 'app.dayleaf.journal' },
   android: {
     package: 'app.dayleaf.journal',
+    // The cached journal includes health data, which stays out of the phone's cloud backup.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       monochromeImage: resolveAsset('adaptive-icon.png'),

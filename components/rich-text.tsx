@@ -17,7 +17,9 @@ export function RichText({ text, variant }: Props): ReactElement {
           key={index}
           style={[
             styles.block,
-            index > 0 && { marginTop: marker ? spacing.xs : PARAGRAPH_GAPS[variant] },
+            index > 0 && {
+              marginTop: marker && marker !== '1.' ? spacing.xs : PARAGRAPH_GAPS[variant],
+            },
           ]}
         >
           {marker && (

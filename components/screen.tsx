@@ -33,7 +33,7 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Glow color={colors.glowTop} x="100%" y={0} radius={300} />
-          <Glow color={colors.glowSide} x="-8%" y={350} radius={230} />
+          <Glow color={colors.glowSide} x="-8%" y={290} radius={210} />
         </Svg>
       </View>
       {children}

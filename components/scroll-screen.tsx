@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EdgeFade } from '@/components/edge-fade';
 import { Screen } from '@/components/screen';
 import { spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
@@ -33,6 +34,7 @@ export function ScrollScreen({ header, footer, children }: Props): ReactElement 
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footer}
           >
+            <EdgeFade />
             {footer}
           </View>
         </KeyboardStickyView>

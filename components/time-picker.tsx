@@ -40,9 +40,9 @@ function ValueGrid({
           style={[styles.cell, value === selectedValue && styles.selected]}
         >
           <Text
-            variant="small"
+            variant="label"
             color={value === selectedValue ? 'onPrimary' : 'text'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
             centered
           >
             {formatValue(value)}

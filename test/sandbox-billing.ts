@@ -9,8 +9,8 @@ type SandboxBilling = Billing & {
 const PURCHASE_KEY = 'sandbox.purchase';
 
 const PRODUCTS: Product[] = [
-  { id: 'premium_monthly', price: 4.99, currency: 'USD', priceText: '$4.99' },
-  { id: 'premium_yearly', price: 29.99, currency: 'USD', priceText: '$29.99' },
+  { id: 'premium_monthly', priceText: '$4.99' },
+  { id: 'premium_yearly', priceText: '$29.99', monthlyPriceText: '$2.50' },
 ];
 
 /** A store that charges nothing. Only the dev server accepts its receipts. */

@@ -3,7 +3,11 @@ import { registerRootComponent } from 'expo';
 
 import { advanceTime } from '@/test/render-app';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  isRunningInExpoGo: () => false,
+}));
 
 // jest-expo stands in for Expo's native modules. HealthKit's come through Nitro, which it does not cover.
 jest.mock('react-native-nitro-modules', () => ({

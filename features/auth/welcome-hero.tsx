@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { EntrySummary } from '@/features/entries/entry-summary';
 
-const EXAMPLE_NUTRITION = { kcal: 222, proteinG: 15, carbsG: 15, fatG: 11 };
+const EXAMPLE_NUTRITION = { kcal: 224, proteinG: 16, carbsG: 16, fatG: 11 };
 
 // Below this height the example would push the form off the first screen.
 const MIN_HEIGHT_FOR_EXAMPLE = 800;

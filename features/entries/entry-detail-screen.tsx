@@ -3,11 +3,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Chip } from '@/components/chip';
 import { Disclaimer } from '@/components/disclaimer';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
-import { ListGroup } from '@/components/list-group';
-import { ListRow } from '@/components/list-row';
+import { Row } from '@/components/row';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { TextField } from '@/components/text-field';
@@ -71,12 +71,12 @@ function EntryEditor({ savedEntry }: { savedEntry: JournalEntry }): ReactElement
       <EntryPropertyChips draft={draft} />
       <EntryStateNotice entry={entry} />
       {entry.kind === 'food' ? <MealEditor draft={draft} /> : <ActivityEditor draft={draft} />}
-      {canRepeat && (
-        <ListGroup>
-          <ListRow icon="repeat" title="Log again" onPress={actions.repeatEntry} />
-        </ListGroup>
-      )}
-      <Disclaimer />
+      <Row>
+        <View style={styles.disclaimer}>
+          <Disclaimer />
+        </View>
+        {canRepeat && <Chip label="Log again" icon="repeat" onPress={actions.repeatEntry} />}
+      </Row>
       {dialog}
     </ScrollScreen>
   );
@@ -109,5 +109,6 @@ export function EntryDetailScreen({
 
 const styles = StyleSheet.create({
   text: { fontFamily: typography.strong.fontFamily },
+  disclaimer: { flex: 1 },
   pencil: { paddingRight: spacing.md },
 });

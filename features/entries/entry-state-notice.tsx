@@ -31,11 +31,7 @@ export function EntryStateNotice({ entry }: { entry: Entry }): ReactElement | nu
       );
     case 'unconfirmed':
       return (
-        <Banner
-          accent="green"
-          icon="eye-outline"
-          message="Have a look at the items. They count once you confirm."
-        />
+        <Banner accent="green" icon="eye-outline" message="These items count once you confirm." />
       );
     default:
       return null;

@@ -43,7 +43,10 @@ export function PeriodChart({ bars, today, average }: Props): ReactElement {
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <Animated.View aria-hidden style={[styles.plot, growthStyle]}>
+      <Animated.View
+        aria-hidden
+        style={[styles.plot, { left: gap / 2, right: gap / 2 }, growthStyle]}
+      >
         {width > 0 && (
           <BarChart
             data={data}
@@ -53,7 +56,7 @@ export function PeriodChart({ bars, today, average }: Props): ReactElement {
             barWidth={barWidth}
             barBorderRadius={Math.min(10, barWidth / 2)}
             spacing={gap}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             endSpacing={0}
             hideRules
             hideYAxisText
@@ -101,8 +104,7 @@ export function PeriodChart({ bars, today, average }: Props): ReactElement {
 const styles = StyleSheet.create({
   plot: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+
     height: PLOT_HEIGHT,
     overflow: 'hidden',
     transformOrigin: 'bottom',

@@ -34,5 +34,5 @@ const useStyles = createStylesHook(({ accents }) => ({
     backgroundColor: accents.green.tint,
   },
   thumbnail: { width: sizes.touchTarget, height: 60, borderRadius: radii.tile },
-  full: { width: '100%', aspectRatio: 3 / 2, borderRadius: radii.card },
+  full: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.card },
 }));

@@ -14,12 +14,6 @@ export const PLANS: Record<ProductId, { name: string; period: string; monthCount
   premium_monthly: { name: 'Monthly', period: 'month', monthCount: 1 },
 };
 
-function formatMonthlyPrice({ id, price, currency }: Product): string {
-  return new Intl.NumberFormat(undefined, { style: 'currency', currency }).format(
-    price / PLANS[id].monthCount,
-  );
-}
-
 type Props = {
   products: Product[] | null;
   selectedId: ProductId | undefined;
@@ -54,9 +48,9 @@ export function PlanList({ products, selectedId, onSelect }: Props): ReactElemen
               <CheckMark isChecked={isSelected} />
               <View style={styles.texts}>
                 <Text variant="strong">{PLANS[product.id].name}</Text>
-                {PLANS[product.id].monthCount > 1 && (
+                {product.monthlyPriceText !== undefined && (
                   <Text variant="small" color="textMuted">
-                    {formatMonthlyPrice(product)} a month
+                    {product.monthlyPriceText} a month
                   </Text>
                 )}
               </View>

@@ -128,9 +128,9 @@ export function SetRow({
 const useStyles = createStylesHook(({ colors }) => ({
   row: { gap: COLUMN_GAP },
   labels: { paddingRight: sizes.touchTarget + COLUMN_GAP },
-  numberColumn: { width: 26 },
+  numberColumn: { width: 30 },
   previousColumn: { flex: 1 },
-  inputColumn: { width: 58, textAlign: 'center' },
+  inputColumn: { width: '19%', textAlign: 'center' },
   input: {
     ...typography.input,
     height: sizes.touchTarget,

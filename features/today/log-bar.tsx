@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-nat
 
 import { Chip } from '@/components/chip';
 import { Composer } from '@/components/composer';
+import { EdgeFade } from '@/components/edge-fade';
 import { SegmentedControl } from '@/components/segmented-control';
 import { ENTRY_KINDS } from '@/features/entries/entry-kinds';
 import { useLogEntry } from '@/features/entries/use-log-entry';
@@ -49,6 +50,7 @@ export function LogBar({ date }: { date: string }): ReactElement {
 
   return (
     <View onFocus={isExpanded ? handleFocus : undefined} onBlur={handleBlur}>
+      <EdgeFade />
       {isExpanded && ['auto', 'food'].includes(form.kind) && (
         <MealSuggestions text={form.text} onSelect={repeatMeal} />
       )}

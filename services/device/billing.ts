@@ -2,8 +2,8 @@ import type { Schemas } from '@/types/api';
 
 export type ProductId = Schemas['ProductId'];
 
-/** `priceText` is the store's own formatting of `price`. */
-export type Product = { id: ProductId; price: number; currency: string; priceText: string };
+/** Prices as the store formats them. `monthlyPriceText` is a yearly price divided by twelve. */
+export type Product = { id: ProductId; priceText: string; monthlyPriceText?: string };
 
 export type EntitlementListener = (purchase: Schemas['PurchaseCreate']) => Promise<void>;
 
