@@ -13,6 +13,8 @@ MAX_UNKNOWN_WORDS_PER_FOOD_WORD = 2
 GENERIC_NAMES = frozenset(get_stems(name) for name in load_word_list("generic_names"))
 SUGAR_FREE_QUALIFIERS = frozenset(map(get_stems, ("diet", "zero", "zero sugar", "sugar free")))
 MAX_SUGAR_FREE_KCAL = 10
+NON_NOUN_SUFFIXES = ("ed", "ly")
+WEIGHED_COOKED = frozenset({Category.GRAINS, Category.MEATS, Category.SEAFOOD})
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,7 +58,7 @@ def match_foods(words: Sequence[Word], catalog: FoodCatalog) -> PhraseMatch:
     unmatched_indexes = set(range(len(words))) - known_indexes
     # The number in "93% lean" or "6 inch" qualifies a food; it cannot be another one.
     unknown_indexes = {index for index in unmatched_indexes if not words[index].token[0].isdigit()}
-    if _is_doubtful(occurrences, unknown_indexes):
+    if _is_doubtful(words, occurrences, unknown_indexes):
         return PhraseMatch((), has_unknown_words=True)
 
     food_occurrences = [item for item in occurrences if item.term.food]
@@ -77,6 +79,7 @@ def match_foods(words: Sequence[Word], catalog: FoodCatalog) -> PhraseMatch:
         and not any(word.is_corrected for word in words)
         and all(item.is_in_order for item in occurrences)
         and all(item.term.food or item.term.is_filler for item in occurrences)
+        and not _is_cooked_for_raw(occurrences, foods)
     )
     ends_with_food = any(len(words) - 1 in item.indexes for item in food_occurrences)
     return PhraseMatch(tuple(foods), bool(unknown_indexes), ends_with_food, is_exact)
@@ -84,11 +87,12 @@ def match_foods(words: Sequence[Word], catalog: FoodCatalog) -> PhraseMatch:
 
 def _select_occurrences(stems: Sequence[str], catalog: FoodCatalog) -> list[Occurrence]:
     """Choose terms that don't overlap, longest first, and return them in text order."""
+    present_stems = frozenset(stems)
     candidates = [
         occurrence
         for index, stem in enumerate(stems)
         for term in catalog.get_terms_starting_with(stem)
-        if (occurrence := _locate_term(term, stems, index))
+        if present_stems.issuperset(term.stems) and (occurrence := _locate_term(term, stems, index))
     ]
     # English puts the main noun last, so "sweet potato chips" are chips rather than potatoes.
     candidates.sort(
@@ -130,16 +134,26 @@ def _locate_term(term: Term, stems: Sequence[str], first_index: int) -> Occurren
     return occurrence if occurrence.gap_length <= max_gap_length else None
 
 
-def _is_doubtful(occurrences: Sequence[Occurrence], unknown_indexes: set[int]) -> bool:
+def _is_doubtful(
+    words: Sequence[Word], occurrences: Sequence[Occurrence], unknown_indexes: set[int]
+) -> bool:
     foods = [(item.term.food, item.indexes) for item in occurrences if item.term.food]
     food_word_count = sum(len(indexes) for _, indexes in foods)
-    if len(unknown_indexes) > food_word_count * MAX_UNKNOWN_WORDS_PER_FOOD_WORD:
+    # A capitalized unknown word is probably part of a brand, which says nothing against the food.
+    unknown_count = sum(not words[index].text.istitle() for index in unknown_indexes)
+    if unknown_count > food_word_count * MAX_UNKNOWN_WORDS_PER_FOOD_WORD:
         return True
     # An unknown word after a lone ingredient is probably the dish: "apple pandowdy" is no apple.
-    if len(foods) == 1:
-        food, indexes = foods[0]
-        return food.category in INGREDIENTS and max(indexes) + 1 in unknown_indexes
-    return False
+    if len(foods) != 1 or foods[0][0].category not in INGREDIENTS:
+        return False
+    next_index = max(foods[0][1]) + 1
+    return next_index in unknown_indexes and not words[next_index].token.endswith(NON_NOUN_SUFFIXES)
+
+
+def _is_cooked_for_raw(occurrences: Sequence[Occurrence], foods: Sequence[FoodMatch]) -> bool:
+    """Whether the text says "raw" of a food whose values are for its cooked weight."""
+    is_raw = any(item.term.stems == ("raw",) for item in occurrences)
+    return is_raw and any(match.food.category in WEIGHED_COOKED for match in foods)
 
 
 def _replace_sugary_drink(match: FoodMatch, catalog: FoodCatalog) -> FoodMatch:

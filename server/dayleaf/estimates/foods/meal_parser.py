@@ -6,7 +6,7 @@ from dayleaf.estimates.estimator import EstimatedItem
 from dayleaf.estimates.foods.ambiguities import is_ambiguous, resolve_ambiguities
 from dayleaf.estimates.foods.catalog import Food, FoodCatalog
 from dayleaf.estimates.foods.categories import MIXED_DISHES
-from dayleaf.estimates.foods.dishes import combine_mentions
+from dayleaf.estimates.foods.dishes import combine_mentions, has_doubtful_topping
 from dayleaf.estimates.foods.mentions import Mention, read_mentions
 from dayleaf.estimates.foods.phrases import Link, split_phrases
 from dayleaf.estimates.foods.portions import format_quantity, resolve_measure, resolve_portion
@@ -14,6 +14,8 @@ from dayleaf.estimates.foods.words import read_words
 from dayleaf.estimates.nutrition import MAX_ITEM_KCAL
 
 MAX_ITEM_GRAMS = 10_000
+# Above this, a count was often misread: "1 pizza" may be a slice, and "6 pieces of chicken" bites.
+MAX_UNWEIGHED_KCAL = 1000
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,7 +40,12 @@ def parse_meal(text: str, catalog: FoodCatalog) -> ParsedMeal:
         mentions += phrase_mentions
 
     combined = combine_mentions(resolve_ambiguities(mentions, catalog), catalog)
-    is_exact = is_exact and len(combined) == len(mentions) and not any(map(is_ambiguous, mentions))
+    is_exact = (
+        is_exact
+        and len(combined) == len(mentions)
+        and not any(map(is_ambiguous, mentions))
+        and not has_doubtful_topping(combined)
+    )
     estimates = [_estimate_item(mention) for mention in combined]
     return ParsedMeal(
         items=tuple(item for item, _ in estimates),
@@ -58,5 +65,6 @@ def _estimate_item(mention: Mention) -> tuple[EstimatedItem, bool]:
         nutrition = food.nutrition_per_100_g * (portion.grams / 100)
         if nutrition.kcal <= MAX_ITEM_KCAL and portion.grams <= MAX_ITEM_GRAMS:
             item = EstimatedItem(mention.name, portion.label, portion.grams, nutrition)
-            return item, portion.is_exact
+            is_plausible = quantity.is_precise or nutrition.kcal <= MAX_UNWEIGHED_KCAL
+            return item, portion.is_exact and is_plausible
     return EstimatedItem(mention.name, format_quantity(mention.quantity), None, None), False

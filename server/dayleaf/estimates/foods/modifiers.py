@@ -15,20 +15,22 @@ from dayleaf.estimates.foods.categories import (
 )
 from dayleaf.estimates.foods.matching import FoodMatch
 from dayleaf.estimates.foods.quantities import Quantity
+from dayleaf.estimates.foods.vocabulary import get_stems, load_word_list
 
 BREAD_TOPPINGS = FILLINGS - {Category.SEASONINGS, Category.VEGETABLES}
+FLAVORED_PRODUCT_NAMES = frozenset(map(get_stems, load_word_list("flavored_products")))
 
 
 def remove_modifiers(matches: Sequence[FoodMatch], quantity: Quantity) -> list[FoodMatch]:
     """Keep the risotto of "lemon risotto", but both foods of "rice broccoli"."""
     kept: list[FoodMatch] = []
-    for match in reversed(matches):
-        if not kept or _is_plural(match) or not _is_modifier(match.food, kept[0].food):
+    for match in reversed(_remove_product_flavors(matches)):
+        if not kept or is_plural_ingredient(match) or not _is_modifier(match.food, kept[0].food):
             kept.insert(0, match)
     if len(kept) > 1 and kept[0].food.category in TREATS:  # crackers cheddar
         kept = [match for match in kept if match.food.category not in INGREDIENTS]
     # A quantity measures one food, so the others in "2 slices of rice bran bread" describe it.
-    if quantity.is_stated and kept and not has_fillings(kept) and not _is_plural(kept[0]):
+    if quantity.is_stated and kept and not has_fillings(kept) and not is_plural_ingredient(kept[0]):
         return [max(reversed(kept), key=lambda match: _rank_as_head(match.food, quantity))]
     return kept
 
@@ -43,9 +45,17 @@ def has_fillings(matches: Sequence[FoodMatch]) -> bool:
     return head.category is Category.BREADS and fillings[-1].category in BREAD_TOPPINGS
 
 
-def _is_plural(match: FoodMatch) -> bool:
+def is_plural_ingredient(match: FoodMatch) -> bool:
     """Whether `match` is a plural ingredient, which English does not use as a modifier."""
     return match.is_typed_plural and match.food.category in INGREDIENTS
+
+
+def _remove_product_flavors(matches: Sequence[FoodMatch]) -> Sequence[FoodMatch]:
+    """Remove the foods after a product's name, such as the pie of "Larabar apple pie"."""
+    for index, match in enumerate(matches):
+        if match.term.stems in FLAVORED_PRODUCT_NAMES:
+            return matches[: index + 1]
+    return matches
 
 
 def _is_modifier(food: Food, head: Food) -> bool:
@@ -72,5 +82,6 @@ def _rank_as_head(food: Food, quantity: Quantity) -> tuple[bool, ...]:
         food.category in MIXED_DISHES,
         food.category not in (Category.SEASONINGS, Category.SWEETS),
         food.category not in INGREDIENTS | {Category.ALCOHOL},
+        food.category is not Category.FRUITS,
         quantity.unit is not None and quantity.unit.name in food.measures,
     )

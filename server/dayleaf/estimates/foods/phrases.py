@@ -7,6 +7,7 @@ from itertools import pairwise
 
 from dayleaf.estimates.foods.catalog import FoodCatalog
 from dayleaf.estimates.foods.categories import FILLINGS, FLAVORS, INGREDIENTS, Category
+from dayleaf.estimates.foods.descriptors import is_descriptor
 from dayleaf.estimates.foods.matching import match_foods
 from dayleaf.estimates.foods.quantities import find_quantity_spans, parse_quantity
 from dayleaf.estimates.foods.words import Word
@@ -34,10 +35,10 @@ SEPARATORS = {
     Link.COMMA: ",",
     Link.AND: "and",
     Link.WITH: "with|accompanied by",
-    Link.ON: "in|on|over|into|onto|atop",
+    Link.ON: "in|on|over|into|onto|atop|between|inside",
     Link.MADE_OF: "(|:|made with|made of|made from|out of|prepared with|cooked with|filled with"
     "|consisting of|consisted of|composed of|containing|contained|including|included|using",
-    Link.WITHOUT: "no|without|not|didnt|skipped|minus|hold the|instead of",
+    Link.WITHOUT: "no|without|not|didnt|skipped|minus|excluding|except|hold the|instead of",
     Link.CONTEXT: "at|from|for|to|as|that|which|while|whilst|during|after|before|because"
     "|in the|on the|in my|on my|with my|playing|watching",
 }
@@ -134,8 +135,10 @@ def _is_continuation(phrase: Phrase, previous: Phrase, catalog: FoodCatalog) -> 
     if not _has_food_word(previous.words, catalog):
         is_linked = is_adjacent or phrase.link is Link.AND  # 1 oz roasted and salted peanuts
         return is_linked and previous_quantity.is_stated and not quantity.is_stated
-    if _has_food_word(phrase.words, catalog) or phrase.link is Link.WITHOUT:
+    if phrase.link is Link.WITHOUT:
         return False
+    if _has_food_word(phrase.words, catalog):
+        return phrase.link is Link.COMMA and is_descriptor(phrase.words, previous.words, catalog)
     if quantity.unit and quantity.unit.is_precise:
         return True
     return is_adjacent and not (quantity.is_stated and previous_quantity.is_stated)
@@ -146,12 +149,18 @@ def _is_compound_name(phrase: Phrase, previous: Phrase, catalog: FoodCatalog) ->
     if phrase.link is not Link.AND or previous.link in (Link.WITH, Link.ON):
         return False
     first, second, dish = (
-        food.category if (food := catalog.find_food(word.stem)) else None
-        for word in (previous.words[-1], phrase.words[0], phrase.words[-1])
+        _find_last_category(words, catalog)
+        for words in (previous.words, phrase.words[:1], phrase.words[-1:])
     )
     is_singular = previous.words[-1].token[-1] != "s"
     parts = COMPOUND_PARTS.get(dish, ()) if dish else ()
     return is_singular and first in parts and second in INGREDIENTS
+
+
+def _find_last_category(words: Sequence[Word], catalog: FoodCatalog) -> Category | None:
+    """Return the category of the name that ends `words`: "grilled cheese" is no cheese."""
+    terms = (catalog.find_term(word.stem for word in words[-length:]) for length in (2, 1))
+    return next((term.food.category for term in terms if term and term.food), None)
 
 
 def _has_food_word(words: Sequence[Word], catalog: FoodCatalog) -> bool:

@@ -4,11 +4,12 @@ import re
 from dataclasses import dataclass, replace
 
 from dayleaf.estimates.foods.catalog import Food
-from dayleaf.estimates.foods.categories import BEVERAGES, Category
+from dayleaf.estimates.foods.categories import BEVERAGES, TREATS, Category
 from dayleaf.estimates.foods.matching import FoodMatch
 from dayleaf.estimates.foods.quantities import Quantity
 from dayleaf.estimates.foods.units import (
     CUP_ML,
+    EGG,
     FLUID_OUNCE,
     GRAM,
     OUNCE,
@@ -23,12 +24,17 @@ from dayleaf.estimates.foods.units import (
 
 # Model-labelled weights for a food that has none of its own.
 DEFAULT_CUP_GRAMS = 150
-LOOSE_PIECE = Unit("piece", 10, Dimension.GRAMS)
+BITE_SIZED_PIECE = Unit("piece", 20, Dimension.MILLILITERS)
 
 MAX_WHOLE_COUNT = 3
+MAX_NEGLIGIBLE_GRAMS = 10
+MIN_CUT_GRAMS = 50
 MIN_IMPLIED_GRAMS = 30
 MIN_IMPLIED_OUNCES = 6
 MAX_COUNTED_KCAL = 1000
+# "1/8 pie" is a slice of a whole pie, but "half a cheesecake" is more often half a slice.
+MAX_SLICE_FRACTION = 1 / 5
+SLICES_PER_WHOLE = 8
 LIQUIDS = BEVERAGES | {Category.MILKS}
 LOOSE_MEASURES = ("cup", "serving")
 SIZE_NAMES = frozenset(size.name for size in SIZES)
@@ -42,23 +48,20 @@ class Portion:
     grams: float
     label: str
     is_exact: bool = True
-    """False if the food has no weight for the unit, so that a general one stands in."""
+    """False if the unit is a guess, or the food has no weight for it."""
 
 
 def resolve_portion(match: FoodMatch, quantity: Quantity) -> Portion:
     food, count, size = match.food, quantity.count, quantity.size
+    if quantity.unit is PIECE and _is_cut_up(food, quantity.count_or_one):
+        portion = _resolve_unit(food, quantity.count_or_one, BITE_SIZED_PIECE, size)
+        return replace(portion, is_exact=False)
     if quantity.unit:
         return _resolve_unit(food, quantity.count_or_one, quantity.unit, size)
     # "a large fries" is one serving, not one fry.
     if count is None or (count <= 1 and match.is_typed_plural and match.term.is_plural):
         return _resolve_serving(match, quantity.count_or_one, size)
-    # "a pizza" and "2 pizzas" are whole, but "2 pizza" and "8 tuna rolls" count pieces.
-    if "whole" in food.measures and count <= (MAX_WHOLE_COUNT if match.is_typed_plural else 1):
-        return resolve_measure(food, count, "whole", size)
-    portion = resolve_measure(food, count, food.count_measure, size)
-    if unit := _guess_omitted_unit(match, count, portion):
-        return replace(_resolve_unit(food, count, unit, None), is_exact=False)
-    return portion
+    return _resolve_count(match, count, size)
 
 
 def resolve_measure(food: Food, count: float, measure: str, size: Size | None) -> Portion:
@@ -80,11 +83,45 @@ def format_quantity(quantity: Quantity) -> str:
     return _format_label(quantity.count_or_one, unit_name, quantity.size)
 
 
+def _resolve_count(match: FoodMatch, count: float, size: Size | None) -> Portion:
+    """Resolve a number that has no unit."""
+    food = match.food
+    # "a pizza" and "2 pizzas" are whole, but "2 pizza" and "8 tuna rolls" count pieces.
+    if "whole" in food.measures and count <= (MAX_WHOLE_COUNT if match.is_typed_plural else 1):
+        return resolve_measure(food, count, "whole", size)
+    if count <= MAX_SLICE_FRACTION and food.count_measure == "slice":
+        portion = resolve_measure(food, count * SLICES_PER_WHOLE, "slice", size)
+        return replace(portion, is_exact=False)
+    if count <= 1 and _is_mass_noun(match):
+        return replace(_resolve_serving(match, count, size), is_exact=False)
+    portion = resolve_measure(food, count, food.count_measure, size)
+    if unit := _guess_omitted_unit(match, count, portion):
+        return replace(_resolve_unit(food, count, unit, None), is_exact=False)
+    return portion
+
+
+def _is_cut_up(food: Food, count: float) -> bool:
+    """Whether `count` pieces are cut from `food`: "6 pieces of mango" are not 6 mangoes."""
+    is_produce = food.category in (Category.FRUITS, Category.VEGETABLES)
+    is_large = food.measures[food.count_measure] >= MIN_CUT_GRAMS
+    has_no_pieces = food.count_measure in (*LOOSE_MEASURES, "steak") or (is_produce and is_large)
+    return count >= MAX_WHOLE_COUNT and "piece" not in food.measures and has_no_pieces
+
+
+def _is_mass_noun(match: FoodMatch) -> bool:
+    """Whether the name is that of a serving of small pieces: "1 sushi", but not "1 dumpling"."""
+    food = match.food
+    if match.term.is_plural or food.category in TREATS | {Category.FRUITS}:
+        return False
+    piece_count = food.serving_grams / food.measures[food.count_measure]
+    return food.count_measure in ("piece", "floret") and piece_count > MAX_WHOLE_COUNT
+
+
 def _guess_omitted_unit(match: FoodMatch, count: float, counted: Portion) -> Unit | None:
     """Return the unit that `count` probably has, if `counted` is implausibly large."""
     food = match.food
     if food.count_measure in LOOSE_MEASURES and food.category not in LIQUIDS:
-        is_implausible, small_unit = count > MAX_WHOLE_COUNT, LOOSE_PIECE  # 10 broad beans
+        is_implausible, small_unit = count > MAX_WHOLE_COUNT, BITE_SIZED_PIECE  # 10 broad beans
     else:  # "8 steak", but not "8 steaks"
         kcal = food.nutrition_per_100_g.kcal * counted.grams / 100
         is_tally = match.is_typed_plural or food.category is Category.ALCOHOL
@@ -124,7 +161,10 @@ def _get_unit_grams(food: Food, unit: Unit) -> tuple[float, bool]:
         return food.measures[unit.name], True
     match unit.dimension:
         case Dimension.GRAMS:
-            return unit.amount, True
+            return (
+                unit.amount,
+                unit.is_precise or unit is EGG or unit.amount <= MAX_NEGLIGIBLE_GRAMS,
+            )
         case Dimension.MILLILITERS:
             cup_grams = food.measures.get("cup") or food.measures.get("tbsp", 0) * 16
             return unit.amount * (cup_grams or DEFAULT_CUP_GRAMS) / CUP_ML, cup_grams > 0

@@ -17,7 +17,9 @@ LINKING_TOKENS = ARTICLES | {"of", "x"}
 # In "a bit of cheese" and "a side of fries", the article counts nothing.
 UNCOUNTED_TOKENS = frozenset({"bit", "little", "lot", "side", "touch", "mix", "selection"})
 # The weight in "2 cans (12 oz)" is that of one can, but in "2 slices (56 g)" it is the total.
-PACKAGE_UNIT_NAMES = frozenset({"bag", "bottle", "box", "can", "container", "jar", "packet"})
+PACKAGE_UNIT_NAMES = frozenset(
+    {"bag", "bottle", "box", "can", "container", "glass", "jar", "mug", "packet"}
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,7 +52,7 @@ def parse_quantity(words: Sequence[Word]) -> tuple[Quantity, list[Word]]:
     spans = find_quantity_spans(words)
     used_indexes = {index for span in spans for index in range(span.start_index, span.end_index)}
     other_words = [word for index, word in enumerate(words) if index not in used_indexes]
-    is_per_piece = any(word.token in ("each", "apiece") for word in other_words)
+    is_per_piece = any(word.token in ("each", "apiece", "x") for word in other_words)
     return _combine_spans(spans, is_per_piece), other_words
 
 

@@ -27,7 +27,8 @@ REPLACEMENTS = tuple(
         (r"(?<=[0-9]) ?(?:%|percent\b|per cent\b|pct\b)", "% "),
         (r"(?<=[0-9]) ?/ ?(?=[0-9])", "/"),
         (r"\b(fl|oz|lbs?|tbsp?|tsp|pcs?|pkg|med|lg|approx|dr|mrs?|jr)\.", r"\1 "),
-        (r'(?<=[0-9])["\u201d]', " inch "),
+        (r'(?<=[0-9])(?:["\u201d]|-?in\b\.?)', " inch "),
+        (r"(?<=[a-z])\(e?s\)", ""),  # cup(s)
         (r"\bw/o(?:ut)?\b", " without "),
         (r"\bw/", " with "),
         (r"[&+]", " and "),

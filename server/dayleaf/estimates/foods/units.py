@@ -42,7 +42,7 @@ FLUID_OUNCE = Unit(
     "fl oz", CUP_ML / 8, Dimension.MILLILITERS, "fluid ounce|fluid oz|fl ounce|floz", True
 )
 PIECE = Unit("piece", 1, Dimension.PIECES, "pc|pce|count|ct|item|unit")
-SERVING = Unit("serving", 1, Dimension.SERVINGS, "portion|helping|order|serve")
+SERVING = Unit("serving", 1, Dimension.SERVINGS, "portion|helping|order|serve|serv|svg|srv")
 # Only an omelet is measured in eggs, so this unit is not in UNITS.
 EGG = Unit("egg", 61, Dimension.GRAMS)
 
@@ -71,7 +71,7 @@ UNITS = (
     Unit("bowl", 300, Dimension.MILLILITERS, "bowlful"),
     Unit("can", 355, Dimension.MILLILITERS, "tin"),
     Unit("jar", 355, Dimension.MILLILITERS),
-    Unit("bottle", 500, Dimension.MILLILITERS, "flask"),
+    Unit("bottle", 500, Dimension.MILLILITERS, "flask|btl"),
     Unit("ladle", 120, Dimension.MILLILITERS, "ladleful"),
     Unit("scoop", 120, Dimension.MILLILITERS),
     Unit("handful", 80, Dimension.MILLILITERS, "handfull|hand full|fistful"),
@@ -93,19 +93,20 @@ UNITS = (
     SERVING,
     Unit("plate", 1.5, Dimension.SERVINGS, "plateful|platter"),
     Unit("bag", 1, Dimension.SERVINGS),
-    Unit("packet", 1, Dimension.SERVINGS, "pack|package|pkg|pkt|sachet|pouch|envelope"),
-    Unit("container", 1, Dimension.SERVINGS, "pot|tub|carton|punnet"),
+    Unit("packet", 1, Dimension.SERVINGS, "pack|package|pk|pkg|pkt|sachet|pouch|envelope"),
+    Unit("container", 1, Dimension.SERVINGS, "pot|tub|carton|punnet|cont"),
     Unit("box", 1, Dimension.SERVINGS, "tray"),
     Unit("bunch", 1, Dimension.SERVINGS),
     PIECE,
-    Unit("slice", 1, Dimension.PIECES, "rasher|sliver"),
+    Unit("slice", 1, Dimension.PIECES, "rasher|sliver|sl"),
     Unit("fillet", 1, Dimension.PIECES, "filet"),
+    Unit("tablet", 1, Dimension.PIECES, "capsule|pill|softgel"),
     Unit("segment", 1, Dimension.PIECES, "section"),
     *(
         Unit(name, 1, Dimension.PIECES)
         for name in (
             *("ball", "bar", "block", "clove", "ear", "floret", "head", "link", "loaf", "patty"),
-            *("sheet", "sleeve", "spear", "square", "stalk", "stick", "strip", "tablet", "wedge"),
+            *("sheet", "sleeve", "spear", "square", "stalk", "stick", "strip", "wedge"),
         )
     ),
 )
@@ -119,6 +120,7 @@ SIZES = (
     Size("medium", 1, "med|regular|reg|average|standard|normal|grande"),
     Size("large", 1.4, "big|lg|lrg|generous|venti"),
     Size("jumbo", 1.8, "extra large|xl|huge|giant|massive|king size|king sized"),
+    Size("foot-long", 2),
 )
 
 UNITS_BY_STEMS = {

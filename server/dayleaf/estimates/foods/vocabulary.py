@@ -17,6 +17,8 @@ IRREGULAR_STEMS = {
     "fries": "fries",
     "sweets": "sweets",
     "mints": "mints",
+    "frosties": "frosties",
+    "toasteds": "toasteds",
     "crunchie": "crunchie",
 }
 SUFFIX_RULES = (

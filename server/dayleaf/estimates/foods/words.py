@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from rapidfuzz import fuzz, process
 
 from dayleaf.estimates.foods.catalog import FoodCatalog
-from dayleaf.estimates.foods.numbers import NUMBER_WORDS
+from dayleaf.estimates.foods.numbers import FRACTIONS, NUMBER_WORDS
 from dayleaf.estimates.foods.tokens import tokenize
 from dayleaf.estimates.foods.vocabulary import get_stem, replace_synonym
 
@@ -43,7 +43,7 @@ def read_words(text: str, catalog: FoodCatalog) -> list[Word]:
         for index, part in enumerate(parts):
             typed = "" if index else typed_spellings.get(token, token)
             words.append(Word(typed, part, get_stem(part), is_corrected=corrected != [token]))
-    return _mark_names(_unwrap_remarks(words), catalog)
+    return _mark_names(_remove_commas_in_names(_unwrap_remarks(words), catalog), catalog)
 
 
 def correct_spelling(token: str, catalog: FoodCatalog) -> list[str]:
@@ -99,18 +99,45 @@ def _unwrap_remarks(words: Sequence[Word]) -> list[Word]:
     return [word for index, word in enumerate(words) if index not in removed_indexes]
 
 
+def _remove_commas_in_names(words: Sequence[Word], catalog: FoodCatalog) -> list[Word]:
+    """Read "bacon, egg, and cheese biscuit" as the one name that it is."""
+    indexes = [index for index, word in enumerate(words) if word.token != ","]
+    stems = tuple(words[index].stem for index in indexes)
+    name_indexes = {
+        index
+        for span in _find_names(stems, catalog)
+        if "and" in stems[span.start + 2 : span.stop]
+        for index in range(indexes[span[0]], indexes[span[-1]])
+    }
+    return [
+        word for index, word in enumerate(words) if word.token != "," or index not in name_indexes
+    ]
+
+
 def _mark_names(words: Sequence[Word], catalog: FoodCatalog) -> list[Word]:
     stems = tuple(word.stem for word in words)
+    spans = list(_find_names(stems, catalog))
+    start_indexes = {span.start for span in spans}
+    inner_indexes = {index for span in spans for index in span[1:]}
     name_indexes: set[int] = set()
-    for start, stem in enumerate(stems):
-        # "cream cheese and crackers" does not contain the name "cheese and crackers".
-        excluded_stems = CONJUNCTIONS if start in name_indexes else frozenset()
-        for term in catalog.get_terms_starting_with(stem):
-            end = start + len(term.stems)
-            is_present = end > start + 1 and stems[start:end] == term.stems
-            if is_present and excluded_stems.isdisjoint(term.stems):
-                name_indexes.update(range(start, end))
+    for span in spans:
+        if CONJUNCTIONS.isdisjoint(stems[span.start : span.stop]):
+            # "half chicken wrap" does not contain the name "half chicken".
+            is_overlap = stems[span.start] in FRACTIONS and span[-1] in start_indexes
+        else:  # Nor does "cream cheese and crackers" contain "cheese and crackers".
+            is_overlap = span.start in inner_indexes
+        if not is_overlap:
+            name_indexes.update(span)
     return [
         replace(word, is_in_name=True) if index in name_indexes else word
         for index, word in enumerate(words)
     ]
+
+
+def _find_names(stems: tuple[str, ...], catalog: FoodCatalog) -> Iterator[range]:
+    """Yield the indexes of each term of several words, in the order of their first words."""
+    for start, stem in enumerate(stems):
+        for term in catalog.get_terms_starting_with(stem):
+            end = start + len(term.stems)
+            if end > start + 1 and stems[start:end] == term.stems:
+                yield range(start, end)

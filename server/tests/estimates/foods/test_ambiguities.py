@@ -22,3 +22,11 @@ def test_the_unit_selects_the_meaning(parse_names):
 @pytest.mark.parametrize("text", ["chips", "lunch with Stella"])
 def test_an_ambiguous_name_is_not_exact(catalog, text):
     assert not parse_meal(text, catalog).is_exact
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("40 g porridge", "Oats"), ("250 g porridge", "Porridge"), ("40 g cooked oatmeal", "Oatmeal")],
+)
+def test_a_small_weight_of_a_hot_cereal_is_dry(parse_names, text, expected):
+    assert parse_names(text) == [expected]

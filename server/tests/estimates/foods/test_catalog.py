@@ -3,7 +3,7 @@ from collections import Counter
 
 import pytest
 
-from dayleaf.estimates.foods.ambiguities import OTHER_MEANINGS
+from dayleaf.estimates.foods.ambiguities import DRY_FOOD_NAMES, OTHER_MEANINGS
 from dayleaf.estimates.foods.catalog import read_foods
 from dayleaf.estimates.foods.categories import Category
 from dayleaf.estimates.foods.phrases import LINKS_BY_TOKENS
@@ -53,6 +53,9 @@ def test_every_reference_to_a_food_resolves(catalog):
     names = [
         *(food.base_name for food in catalog.foods if food.base_name),
         *(meaning.food_name for meaning in OTHER_MEANINGS.values()),
+        *DRY_FOOD_NAMES,
+        *DRY_FOOD_NAMES.values(),
+        *load_word_list("flavored_products"),
         *load_word_list("generic_names"),
         *load_word_list("homonyms"),
     ]

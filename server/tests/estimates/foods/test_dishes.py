@@ -65,3 +65,16 @@ def test_the_weight_of_a_dish_includes_its_fillings(parse_names):
 
 def test_the_weight_of_an_ingredient_excludes_its_sides(parse_names):
     assert parse_names("200 g salmon with beans") == ["Salmon", "Beans"]
+
+
+def test_the_bun_of_a_hot_dog_is_not_counted_twice(parse_names):
+    assert parse_names("2 hot dogs with buns") == ["Hot dog"]
+
+
+def test_the_measured_main_ingredient_replaces_the_dish(parse_names):
+    assert parse_names("porridge made with 40 g oats and 200 ml milk") == ["Oats", "Milk"]
+
+
+def test_two_slices_get_twice_the_spread(parse_items):
+    assert parse_items("toast with jam")[-1] == ("Jam", "10 g")
+    assert parse_items("2 slices of toast with jam")[-1] == ("Jam", "20 g")

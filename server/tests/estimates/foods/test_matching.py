@@ -74,3 +74,11 @@ def test_a_percentage_after_an_ingredient_keeps_the_match(match_names):
 
 def test_a_food_inside_a_longer_name_is_no_second_food(match_names):
     assert match_names("fat free salad dressing") == ["Fat-free dressing"]
+
+
+def test_a_participle_after_an_ingredient_keeps_the_match(match_names):
+    assert match_names("carrots julienned") == ["Carrot"]
+
+
+def test_a_long_capitalized_brand_keeps_the_match(match_names):
+    assert match_names("Zorblax Quux Frobnitz granola") == ["Granola"]

@@ -51,7 +51,15 @@ def test_a_full_sentence_is_read(parse_items):
 
 @pytest.mark.parametrize(
     "text",
-    ["a bowl of oatmeal with banana and a latte", "2 slices of pepperoni pizza", "TEA, NO SUGAR"],
+    [
+        "two eggs and toast",
+        "a banana and a latte",
+        "a bowl of oatmeal with banana",
+        "2 slices of pepperoni pizza",
+        "2 cup(s) spinach",
+        "chicken curry with rice",
+        "TEA, NO SUGAR",
+    ],
 )
 def test_an_everyday_meal_is_exact(catalog, text):
     assert parse_meal(text, catalog).is_exact
@@ -61,6 +69,14 @@ def test_an_everyday_meal_is_exact(catalog, text):
     "text", ["", "toast and zorblax", "toast and 🍳", "burger without the bun"]
 )
 def test_a_meal_that_is_not_fully_accounted_for_is_inexact(catalog, text):
+    assert not parse_meal(text, catalog).is_exact
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["40 g porridge", "100 g raw lamb", "3 bites of cake", "1 pizza", "burrito with mushrooms"],
+)
+def test_a_meal_with_a_guessed_amount_is_inexact(catalog, text):
     assert not parse_meal(text, catalog).is_exact
 
 

@@ -53,3 +53,11 @@ def test_a_bar_named_by_its_flavors_is_a_snack_bar(parse_names):
 @pytest.mark.parametrize("text", ["a beer at a bar", "a beer in a bar"])
 def test_a_bar_that_is_a_place_is_not_an_item(parse_names, text):
     assert parse_names(text) == ["Beer"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("1 Larabar apple pie", "Lärabar"), ("Lean Cuisine chicken alfredo", "Light frozen meal")],
+)
+def test_a_food_after_a_product_name_is_its_flavor(parse_names, text, expected):
+    assert parse_names(text) == [expected]

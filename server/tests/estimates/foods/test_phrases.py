@@ -66,3 +66,11 @@ def test_the_separator_sets_the_link(read_phrases, text, expected):
 
 def test_two_adjectives_stay_with_their_quantity(split_text):
     assert split_text("1 oz roasted and salted peanuts") == ["1 oz roasted salted peanuts"]
+
+
+def test_a_dish_that_ends_in_an_ingredient_is_not_part_of_the_next(split_text):
+    assert split_text("grilled cheese and tomato soup") == ["grilled cheese", "tomato soup"]
+
+
+def test_commas_inside_a_name_separate_nothing(split_text):
+    assert split_text("bacon, egg, and cheese biscuit") == ["bacon egg and cheese biscuit"]

@@ -76,3 +76,32 @@ def test_a_unit_that_the_food_lacks_is_inexact(resolve_text):
 
 def test_an_implausible_count_of_a_singular_is_ounces(resolve_text):
     assert resolve_text("8 steak").label == "8 oz"
+
+
+def test_pieces_of_a_large_fruit_are_bite_sized(resolve_text):
+    assert resolve_text("6 pieces of mango").grams < resolve_text("1 mango").grams
+
+
+def test_one_of_a_dish_of_small_pieces_is_a_serving(resolve_text):
+    assert resolve_text("1 orange chicken").grams == resolve_text("orange chicken").grams
+
+
+def test_one_of_a_plural_name_is_a_piece(resolve_text):
+    assert resolve_text("1 almond").label == "1 piece"
+
+
+def test_a_small_fraction_of_a_pie_is_part_of_the_whole_pie(resolve_text):
+    assert resolve_text("1/8 apple pie").label == "1 slice"
+
+
+def test_a_footlong_is_twice_a_sub(resolve_text):
+    assert resolve_text("footlong turkey sub", sub=200).grams == 400
+
+
+def test_a_fraction_before_a_longer_name_is_a_quantity(resolve_text):
+    assert resolve_text("half chicken wrap").label == "0.5 wrap"
+
+
+@pytest.mark.parametrize("text", ["2 glasses of wine (5 oz)", "5 oz wine x 2"])
+def test_the_volume_of_one_drink_is_multiplied_by_the_count(resolve_text, text):
+    assert resolve_text(text).label == "10 fl oz"
