@@ -103,9 +103,10 @@ def _split_at_separators(words: Sequence[Word], catalog: FoodCatalog) -> Iterato
 
 
 def _names_person(words: Sequence[Word], catalog: FoodCatalog) -> bool:
-    """Whether `words` read like "with Sarah": an unknown capitalized word after lowercase text."""
+    """Whether `words` read like "with Sarah": a capitalized word that names no food."""
     first, last = words[0], words[-1]
-    return first.text == "with" and last.text.istitle() and last.stem not in catalog.known_stems
+    is_capitalized = first.text == "with" and last.text.istitle() and not last.is_in_name
+    return is_capitalized and match_foods(parse_quantity([last])[1], catalog).has_unknown_words
 
 
 def _split_at_quantities(phrase: Phrase, catalog: FoodCatalog) -> Iterator[Phrase]:

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import NamedTuple, TypeVar
 
 from dayleaf.estimates.foods.numbers import ARTICLES, read_number
@@ -53,7 +53,10 @@ def parse_quantity(words: Sequence[Word]) -> tuple[Quantity, list[Word]]:
     used_indexes = {index for span in spans for index in range(span.start_index, span.end_index)}
     other_words = [word for index, word in enumerate(words) if index not in used_indexes]
     is_per_piece = any(word.token in ("each", "apiece", "x") for word in other_words)
-    return _combine_spans(spans, is_per_piece), other_words
+    quantity = _combine_spans(spans, is_per_piece)
+    if any(word.token == "shared" for word in other_words):
+        quantity = replace(quantity, count=quantity.count_or_one / 2)
+    return quantity, other_words
 
 
 def find_quantity_spans(words: Sequence[Word]) -> list[QuantitySpan]:

@@ -58,6 +58,7 @@ def test_a_quantity_after_punctuation_stays_with_its_food(split_text, text):
         ("tea with no sugar", Link.WITHOUT),
         ("tea at the station", Link.CONTEXT),
         ("tea with Sarah", Link.CONTEXT),
+        ("tea with Tom", Link.CONTEXT),
     ],
 )
 def test_the_separator_sets_the_link(read_phrases, text, expected):

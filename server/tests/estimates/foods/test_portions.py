@@ -105,3 +105,7 @@ def test_a_fraction_before_a_longer_name_is_a_quantity(resolve_text):
 @pytest.mark.parametrize("text", ["2 glasses of wine (5 oz)", "5 oz wine x 2"])
 def test_the_volume_of_one_drink_is_multiplied_by_the_count(resolve_text, text):
     assert resolve_text(text).label == "10 fl oz"
+
+
+def test_a_shared_food_is_half(resolve_text):
+    assert resolve_text("shared a pizza", whole=500).grams == 250
