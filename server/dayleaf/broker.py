@@ -21,7 +21,7 @@ logger = logging.getLogger(__name__)
 
 REDIS_ERRORS = (RedisError, OSError)
 REDIS_TIMEOUT_SECONDS = 2
-CANCELLATION_INTERVAL_SECONDS = 0.5
+CANCELLATION_INTERVAL_SECONDS = 0.1
 
 Command = Callable[["Broker"], Awaitable[object]]
 

@@ -15,6 +15,8 @@ from dayleaf.settings import Settings
 CONNECT_TIMEOUT_SECONDS = 5
 # Without it, a query to a host that has vanished waits for about 15 minutes of TCP retries.
 TCP_USER_TIMEOUT_MS = 10_000
+# Without it, a frozen process keeps its user locks, and waiting writes fill the pools.
+IDLE_TRANSACTION_TIMEOUT_MS = 20_000
 CONNECTION_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
@@ -50,8 +52,10 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_engine(settings: Settings) -> AsyncEngine:
+    url = parse_database_url(settings.database_url)
+    options = f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_MS}"
     return create_async_engine(
-        parse_database_url(settings.database_url),
+        url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,
@@ -60,6 +64,7 @@ def create_engine(settings: Settings) -> AsyncEngine:
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
             "client_encoding": "utf8",
+            "options": f"{options} {url.query.get('options', '')}",
         },
     )
 

@@ -29,6 +29,12 @@ def check_redis(settings: Settings) -> None:
         ) from None
 
 
+def delete_redis_keys(redis_url: str, namespace: str) -> None:
+    with redis.Redis.from_url(redis_url) as client:
+        for key in client.scan_iter(f"{namespace}:*", count=10_000):
+            client.delete(key)
+
+
 def create_database(settings: Settings) -> None:
     """Create the database of DATABASE_URL unless it exists."""
     url = parse_database_url(settings.database_url)
@@ -68,6 +74,7 @@ def open_temporary_database(name_prefix: str) -> Iterator[DevSettings]:
     try:
         provision_storage(settings)
         yield settings
+        delete_redis_keys(settings.redis_url, settings.redis_namespace)
     finally:
         with connect_to_database(settings, "postgres") as connection:
             statement = sql.SQL("DROP DATABASE {} WITH (FORCE)")

@@ -7,7 +7,6 @@ locks and events behave as in production; the rows are deleted after each test.
 from uuid import uuid4
 
 import pytest
-import redis
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete, select
 
@@ -17,7 +16,7 @@ from dayleaf.auth.models import SignInCode
 from dayleaf.jobs.runner import JobRunner
 from dayleaf.services import Services
 from dayleaf.settings import Settings
-from dev.provisioning import open_temporary_database
+from dev.provisioning import delete_redis_keys, open_temporary_database
 from dev.sandbox_verifier import SandboxPurchaseVerifier
 from dev.template_assistant import TemplateAssistant
 from tests.support.api import sign_up
@@ -48,9 +47,7 @@ def settings(run_settings, setting_overrides, tmp_path):
     yield Settings(
         **values | setting_overrides, redis_namespace=namespace, photo_directory=tmp_path / "photos"
     )
-    with redis.Redis.from_url(run_settings.redis_url) as connection:
-        for key in connection.scan_iter(f"{namespace}:*", count=10_000):
-            connection.delete(key)
+    delete_redis_keys(run_settings.redis_url, namespace)
 
 
 @pytest.fixture
@@ -100,10 +97,10 @@ def storage(app):
 
 @pytest.fixture
 def create_client(app):
-    def create(address="127.0.0.1"):
+    def create_asgi_client(address="127.0.0.1"):
         return AsyncClient(transport=ASGITransport(app, client=(address, 1)), base_url="http://api")
 
-    return create
+    return create_asgi_client
 
 
 @pytest.fixture
@@ -127,10 +124,10 @@ def run_jobs(settings, storage, estimator, clock):
     """Run every pending estimate in this task, as the worker would."""
     runner = JobRunner(settings, storage, estimator, clock)
 
-    async def run():
+    async def run_pending_jobs():
         async with storage.session_factory() as session:
             user_ids = (await session.scalars(select(User.id))).all()
         for user_id in user_ids:
             await runner.run_user_jobs(user_id)
 
-    return run
+    return run_pending_jobs

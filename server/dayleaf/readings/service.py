@@ -103,7 +103,7 @@ async def _compute_entries_digest(
     session: AsyncSession, user_id: UUID, date_range: DateRange
 ) -> str | None:
     """The digest changes when an entry is added, edited, estimated or deleted. None if empty."""
-    entry_state = func.concat_ws(" ", Entry.id, Entry.revision, Entry.status)
+    entry_state = func.concat_ws(" ", Entry.id, Entry.revision, Entry.status, Entry.updated_at)
     digest: str | None = await session.scalar(
         select(
             func.md5(func.aggregate_strings(entry_state, ",").aggregate_order_by(Entry.id))

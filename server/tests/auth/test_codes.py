@@ -16,21 +16,21 @@ from tests.support.api import (
 
 @pytest.fixture
 def request_code(anonymous_client, mailer):
-    async def request(email=EMAIL):
+    async def post_code_request(email=EMAIL):
         response = await anonymous_client.post("/auth/code/request", json={"email": email})
         assert response.status_code == 204
         return mailer.get_code(email)
 
-    return request
+    return post_code_request
 
 
 @pytest.fixture
 def verify_code(anonymous_client):
-    async def verify(code, **fields):
+    async def post_verification(code, **fields):
         body = {"email": EMAIL, "code": code, "disclaimerAccepted": True} | fields
         return await anonymous_client.post("/auth/code/verify", json=body)
 
-    return verify
+    return post_verification
 
 
 @pytest.fixture

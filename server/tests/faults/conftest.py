@@ -62,7 +62,7 @@ async def create_live_client(deployment):
     """Sign up a new free user at the first API process."""
     async with AsyncExitStack() as stack:
 
-        async def create():
+        async def sign_up_user():
             client = AsyncClient(
                 base_url=deployment.api_urls[0],
                 # A kept-alive connection can be reused just as uvicorn closes it.
@@ -73,7 +73,7 @@ async def create_live_client(deployment):
             await stack.enter_async_context(client)
             return await sign_up(client, email=f"{uuid4().hex}@example.com")
 
-        yield create
+        yield sign_up_user
 
 
 @pytest.fixture

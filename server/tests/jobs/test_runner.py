@@ -21,19 +21,19 @@ async def start_blocked_worker(estimator, run_jobs):
     """Start a worker that stays inside its first estimate until the test ends."""
     tasks = []
 
-    async def start():
+    async def start_worker():
         started = asyncio.Event()
 
-        async def block():
+        async def block_estimate():
             started.set()
             await asyncio.Event().wait()
 
-        estimator.during_next_call = block
+        estimator.during_next_call = block_estimate
         tasks.append(asyncio.create_task(run_jobs()))
         await started.wait()
         return tasks[-1]
 
-    yield start
+    yield start_worker
     for task in tasks:
         task.cancel()
     await asyncio.wait(tasks)

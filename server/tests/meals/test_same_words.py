@@ -26,12 +26,12 @@ async def first_entry(client, estimator, run_jobs):
 
 @pytest.fixture
 def estimate_kcal(run_jobs):
-    async def estimate(client, text):
+    async def estimate_entry(client, text):
         await create_entry(client, rawText=text, date=LATER_DATE, time="21:00")
         await run_jobs()
         return (await get_only_entry(client, LATER_DATE))["kcal"]
 
-    return estimate
+    return estimate_entry
 
 
 @pytest.mark.parametrize("text", ["chicken wrap", "Chicken   WRAP.", "chicken wrap for lunch"])
