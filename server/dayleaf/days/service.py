@@ -4,9 +4,9 @@ from uuid import UUID
 from sqlalchemy import or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dayleaf.days.queries import select_timeline
 from dayleaf.days.schemas import DayResponse, DayTotals, MovedEntry
 from dayleaf.entries.models import Entry
-from dayleaf.entries.queries import select_timeline
 from dayleaf.entries.schemas import EntryResponse
 from dayleaf.habits.service import list_habit_checks
 from dayleaf.metrics.schemas import MetricsResponse

@@ -1,11 +1,13 @@
 """A user's earlier meals. Of entries with the same words, the last one to get items counts."""
 
+from itertools import groupby
+from operator import itemgetter
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import RowMapping, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dayleaf.entries.models import Entry
+from dayleaf.entries.models import Entry, Item
 from dayleaf.entries.schemas import EntryItem
 from dayleaf.estimates.time_words import strip_time_words
 from dayleaf.meals.key import compute_meal_key
@@ -25,7 +27,7 @@ async def find_latest_items(session: AsyncSession, user_id: UUID, raw_text: str)
         .order_by(Entry.items_updated_at.desc())
         .limit(1)
     )
-    return _convert_items(entry) if entry else []
+    return [EntryItem.model_validate(item) for item in entry.items] if entry else []
 
 
 async def list_frequent_meals(session: AsyncSession, user_id: UUID) -> list[FrequentMeal]:
@@ -39,23 +41,24 @@ async def list_frequent_meals(session: AsyncSession, user_id: UUID) -> list[Freq
         .limit(MAX_FREQUENT_MEAL_COUNT)
         .subquery()
     )
+    # Plain rows, one per item: ORM objects would take most of this request's time.
     rows = await session.execute(
-        select(Entry, meals.c.log_count)
-        .join(meals, Entry.meal_key == meals.c.meal_key)
+        select(Entry.raw_text, meals.c.log_count, *Item.__table__.columns)
+        .join_from(Entry, meals, Entry.meal_key == meals.c.meal_key)
+        .join(Item)
         .where(Entry.user_id == user_id, Entry.items_updated_at == meals.c.updated_at)
-        .order_by(meals.c.log_count.desc(), meals.c.updated_at.desc())
+        .order_by(meals.c.log_count.desc(), meals.c.updated_at.desc(), Entry.id, Item.position)
     )
-    return [
-        FrequentMeal(
-            entry_id=entry.id,
-            raw_text=strip_time_words(entry.raw_text),
-            kcal=entry.kcal,
-            items=_convert_items(entry),
-            log_count=count,
-        )
-        for entry, count in rows.unique()
-    ]
+    rows_by_entry = groupby(rows.mappings(), key=itemgetter("entry_id"))
+    return [_build_frequent_meal(list(item_rows)) for _, item_rows in rows_by_entry]
 
 
-def _convert_items(entry: Entry) -> list[EntryItem]:
-    return [EntryItem.model_validate(item) for item in entry.items]
+def _build_frequent_meal(item_rows: list[RowMapping]) -> FrequentMeal:
+    items = [EntryItem.model_validate(dict(row)) for row in item_rows]
+    return FrequentMeal(
+        entry_id=item_rows[0]["entry_id"],
+        raw_text=strip_time_words(item_rows[0]["raw_text"]),
+        kcal=sum(item.kcal for item in items),
+        items=items,
+        log_count=item_rows[0]["log_count"],
+    )

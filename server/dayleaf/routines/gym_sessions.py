@@ -3,8 +3,7 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import User
@@ -14,6 +13,7 @@ from dayleaf.entries.schemas import SetResult
 from dayleaf.entries.service import add_entry
 from dayleaf.estimates.activities.energy import estimate_strength_training_kcal
 from dayleaf.estimates.estimator import EntryKind
+from dayleaf.routines.models import RoutineExercise
 from dayleaf.routines.schemas import GymSessionCreate
 
 
@@ -46,25 +46,25 @@ async def create_gym_session(
 
 
 async def find_last_sets(
-    session: AsyncSession, user_id: UUID, exercise_ids: list[UUID]
+    session: AsyncSession, user_id: UUID, routine_ids: list[UUID]
 ) -> dict[UUID, list[SetResult]]:
     """Map each exercise id to its sets in the latest session that included the exercise."""
-    latest_sessions = (
-        select(ExerciseSet.exercise_id, ExerciseSet.entry_id)
-        .join(Entry)
-        .where(Entry.user_id == user_id, ExerciseSet.exercise_id.in_(exercise_ids))
-        .ext(distinct_on(ExerciseSet.exercise_id))
-        .order_by(
-            ExerciseSet.exercise_id,
-            Entry.date.desc(),
-            Entry.time.desc(),
-            Entry.sequence_number.desc(),
-        )
-        .correlate(None)
+    is_set_of_exercise = ExerciseSet.exercise_id == RoutineExercise.id
+    # Reads the routine's sessions backwards, and stops at the first that has the exercise.
+    latest_session = (
+        select(Entry.id)
+        .where(Entry.user_id == user_id, Entry.routine_id == RoutineExercise.routine_id)
+        .where(Entry.set_logs.any(is_set_of_exercise))
+        .order_by(Entry.date.desc(), Entry.time.desc(), Entry.sequence_number.desc())
+        .limit(1)
+        .correlate(RoutineExercise)
+        .lateral()
     )
     exercise_sets = await session.scalars(
         select(ExerciseSet)
-        .where(tuple_(ExerciseSet.exercise_id, ExerciseSet.entry_id).in_(latest_sessions))
+        .join_from(RoutineExercise, latest_session, true())
+        .join(ExerciseSet, ExerciseSet.entry_id == latest_session.c.id)
+        .where(RoutineExercise.routine_id.in_(routine_ids), is_set_of_exercise)
         .order_by(ExerciseSet.set_no)
     )
     sets_by_exercise_id: dict[UUID, list[SetResult]] = {}

@@ -58,8 +58,8 @@ def _save_routine(session: AsyncSession, routine: Routine, body: RoutineUpdate) 
 async def _build_responses(
     session: AsyncSession, user_id: UUID, routines: list[Routine]
 ) -> list[RoutineResponse]:
-    exercise_ids = [exercise.id for routine in routines for exercise in routine.exercises]
-    sets_by_exercise_id = await find_last_sets(session, user_id, exercise_ids)
+    routine_ids = [routine.id for routine in routines]
+    sets_by_exercise_id = await find_last_sets(session, user_id, routine_ids)
     date_by_routine_id = await find_last_session_dates(session, user_id)
     return [
         RoutineResponse(
