@@ -17,9 +17,6 @@ function createProject(platform, testMatch) {
   };
 }
 
-// Expected dates and numbers are written in this locale.
-process.env.LC_ALL = 'en_GB.UTF-8';
-
 // Components run as both platforms. Tests without JSX do not depend on the platform, and run once.
 module.exports = {
   testTimeout: 60_000,

@@ -7,6 +7,7 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { type AccentName, radii, sizes, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
 type Props = {
@@ -25,8 +26,9 @@ export function Banner({
   onDismiss,
 }: Props): ReactElement {
   const { accents } = useTheme();
+  useAnnouncement(message);
   return (
-    <Row aria-live="polite" style={[styles.banner, { backgroundColor: accents[accent].tint }]}>
+    <Row style={[styles.banner, { backgroundColor: accents[accent].tint }]}>
       <Icon name={icon} color={accent} />
       <Text variant="small" color={accent} style={styles.message}>
         {message}

@@ -41,7 +41,11 @@ export function Chip({
         {label}
       </Text>
       {detail !== undefined && (
-        <Text variant="label" color={variant === 'outlined' ? 'textMuted' : color}>
+        <Text
+          variant="label"
+          color={variant === 'outlined' ? 'textMuted' : color}
+          style={styles.detail}
+        >
           {detail}
         </Text>
       )}
@@ -66,4 +70,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   filled: { backgroundColor: colors.primary, borderColor: colors.primary },
   compact: { minHeight: COMPACT_HEIGHT, paddingHorizontal: 11 },
   label: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
 }));

@@ -7,7 +7,6 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { radii, spacing, typography } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
-import { estimateLineCount } from '@/utils/text';
 
 type Props = TextInputProps & {
   label: string;
@@ -22,7 +21,7 @@ type Props = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-const MAX_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 4;
 
 /** The bar at the bottom of a tab in which the user writes and sends text. */
 export function Composer({
@@ -51,9 +50,11 @@ export function Composer({
         <TextInput
           aria-label={label}
           multiline
-          numberOfLines={estimateLineCount(props.value, MAX_LINE_COUNT)}
+          numberOfLines={MAX_LINE_COUNT}
           enterKeyHint="send"
           blurOnSubmit
+          // iOS applies a pending correction after the field is cleared, which brings sent text back.
+          autoCorrect={false}
           onSubmitEditing={isSendDisabled ? undefined : onSend}
           maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textMuted}

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Overlay } from '@/components/overlay';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
@@ -18,7 +19,7 @@ type Props = {
   onCancel: () => void;
 };
 
-/** Visible while mounted. Over a sheet, render it inside the sheet: iOS presents no sibling modals. */
+/** Visible while mounted. To show it over a sheet, render it inside the sheet. */
 export function ConfirmDialog({
   title,
   message,
@@ -30,15 +31,9 @@ export function ConfirmDialog({
   onCancel,
 }: Props): ReactElement {
   const styles = useStyles();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={isLoading ? undefined : onCancel}
-    >
+    <Overlay label={title} animationType="fade" onRequestClose={() => !isLoading && onCancel()}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
         <Card variant="main" style={styles.dialog}>
           <Text role="heading" variant="heading" centered>
@@ -58,7 +53,7 @@ export function ConfirmDialog({
           </View>
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 type Props = { message: string | undefined };
 
 export function FieldError({ message }: Props): ReactElement | null {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="small" color="danger">
+    <Text role="alert" variant="small" color="danger">
       {message}
     </Text>
   );

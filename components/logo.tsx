@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/use-theme';
+import { lightTheme } from '@/constants/theme';
 
 type Props = { size?: number };
 
@@ -11,7 +11,8 @@ const LEAF_PATH =
 
 /** Dayleaf's mark: the sun rising behind a leaf. assets/icon.svg is the same drawing. */
 export function Logo({ size = 44 }: Props): ReactElement {
-  const { colors, accents } = useTheme();
+  // The mark keeps the app icon's colours in both themes.
+  const { colors, accents } = lightTheme;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">

@@ -37,7 +37,7 @@ export function ResourcePlaceholder({ status, subject, skeletonHeights }: Props)
       return (
         <MessageCard
           illustration={<IconTile icon="cloud-offline" accent="blue" size={60} />}
-          title="Not on this phone yet"
+          title="Not loaded yet"
           message={`We'll load ${subject} as soon as you're back online.`}
         />
       );

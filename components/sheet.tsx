@@ -5,8 +5,8 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -19,6 +19,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { IconButton } from '@/components/icon-button';
+import { Overlay } from '@/components/overlay';
 import { Row } from '@/components/row';
 import { SheetContent } from '@/components/sheet-content';
 import { Text } from '@/components/text';
@@ -70,45 +71,42 @@ export function Sheet({
     });
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={requestClose}
-    >
-      <GestureHandlerRootView>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={requestClose}
-            style={[styles.fill, { minHeight: insets.top + spacing.gutter }]}
-          />
-          <Animated.View
-            style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, panelPosition]}
-          >
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                <View style={styles.handle} />
-                <Row style={styles.header}>
-                  <Text role="heading" variant="heading" style={styles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
-                </Row>
-              </View>
-            </GestureDetector>
-            <SheetContent>{children}</SheetContent>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+    <Overlay label={title} onRequestClose={requestClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestClose}
+          style={[styles.fill, { minHeight: insets.top + spacing.gutter }]}
+        />
+        <Animated.View
+          style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }, panelPosition]}
+        >
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <Row style={styles.header}>
+                <Text role="heading" variant="heading" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
+              </Row>
+            </View>
+          </GestureDetector>
+          <SheetContent>{children}</SheetContent>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+
       {isConfirming && (
         <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
       )}
-    </Modal>
+    </Overlay>
   );
 }
 

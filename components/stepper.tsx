@@ -35,7 +35,7 @@ export function Stepper({
         onPress={() => onChange(Math.max(minimum, value - step))}
       />
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="heading"
         maxFontSizeMultiplier={1.3}
         centered

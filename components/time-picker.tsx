@@ -40,7 +40,7 @@ function ValueGrid({
           style={[styles.cell, value === selectedValue && styles.selected]}
         >
           <Text
-            variant="label"
+            variant="small"
             color={value === selectedValue ? 'onPrimary' : 'text'}
             maxFontSizeMultiplier={1.15}
             centered

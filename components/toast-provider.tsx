@@ -1,5 +1,4 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { SlideIn } from '@/components/slide-in';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStylesHook } from '@/hooks/use-theme';
 import { type Toast, TOAST_DURATION_MS, ToastContext } from '@/hooks/use-toast';
 
@@ -18,10 +18,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (toast === null) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

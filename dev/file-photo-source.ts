@@ -31,5 +31,5 @@ export const filePhotoSource: PhotoSource = {
   getPhotoUri: (photoId) => photoId,
   readPhoto: fetchBlob,
   deletePhoto: async () => undefined,
-  clearDownloads: async () => undefined,
+  clearCaches: async () => undefined,
 };

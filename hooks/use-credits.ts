@@ -16,5 +16,5 @@ export function useLimitMessage(counter: Counter): string {
   const { limits, usage } = useAccount();
   const { time } = getLocalDateTime(useServices().clock, new Date(usage.resetsAt));
   const allowance = `${limits[counter]} ${COUNTER_LABELS[counter].toLowerCase()}`;
-  return `That's today's ${allowance}. They're back at ${time === '00:00' ? 'midnight' : formatTime(time)}.`;
+  return `You've used today's ${allowance}. More at ${time === '00:00' ? 'midnight' : formatTime(time)}.`;
 }

@@ -22,6 +22,7 @@ export function useLeaveConfirmation(hasUnsavedChanges: boolean): LeaveConfirmat
   });
 
   function leaveScreen(): void {
+    if (isLeaveAllowed.current) return;
     isLeaveAllowed.current = true;
     navigation.goBack();
   }

@@ -15,12 +15,12 @@ export type JournalData = {
 export type JournalState = JournalData & {
   /** `snapshot` with `queue` applied: what every screen shows. */
   journal: Journal;
-  enqueue: (queued: QueuedMutation) => void;
-  acknowledge: (queued: QueuedMutation) => void;
-  replace: (queued: QueuedMutation) => void;
-  reject: (id: string, reason: string) => void;
+  enqueueMutation: (queued: QueuedMutation) => void;
+  acknowledgeMutation: (queued: QueuedMutation) => void;
+  replaceMutation: (queued: QueuedMutation) => void;
+  rejectMutation: (id: string, reason: string) => void;
   /** Removes a mutation from `queue` and `rejected`. */
-  discard: (id: string) => void;
+  discardMutation: (id: string) => void;
   updateSnapshot: (update: (snapshot: Journal) => Journal) => void;
 };
 
@@ -68,7 +68,7 @@ export function createJournalStore(initialData: JournalData): JournalStore {
       ...initialData,
       journal: applyQueue(initialData),
 
-      enqueue({ id, mutation }) {
+      enqueueMutation({ id, mutation }) {
         const { queue, rejected } = omitMutation(id);
         set({
           queue: [
@@ -81,21 +81,21 @@ export function createJournalStore(initialData: JournalData): JournalStore {
         });
       },
 
-      acknowledge({ id, mutation }) {
+      acknowledgeMutation({ id, mutation }) {
         commit({ ...omitMutation(id), snapshot: foldMutation(get().snapshot, mutation) });
       },
 
-      replace(queued) {
+      replaceMutation(queued) {
         commit({ queue: get().queue.map((other) => (other.id === queued.id ? queued : other)) });
       },
 
-      reject(id, reason) {
+      rejectMutation(id, reason) {
         const queued = get().queue.find((other) => other.id === id);
         const { queue, rejected } = omitMutation(id);
         if (queued) commit({ queue, rejected: [...rejected, { ...queued, reason }] });
       },
 
-      discard: (id) => commit(omitMutation(id)),
+      discardMutation: (id) => commit(omitMutation(id)),
 
       updateSnapshot: (update) => commit({ snapshot: update(get().snapshot) }),
     };

@@ -21,7 +21,7 @@ export function createFakePhotoSource() {
     async deletePhoto(photoId: string) {
       photoIds.delete(photoId);
     },
-    clearDownloads: jest.fn(async () => undefined),
+    clearCaches: jest.fn(async () => undefined),
   };
   return source;
 }

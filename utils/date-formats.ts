@@ -11,6 +11,7 @@ const FORMATS = {
   weekday: { weekday: 'long' },
   weekdayInitial: { weekday: 'narrow' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  weekdayDayMonthYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   hour: { hour: 'numeric' },
   time: { timeStyle: 'short' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -61,6 +62,6 @@ export function formatPeriod(period: Period, startDate: string, today: string): 
   const endDate = period === 'week' ? addDays(startDate, 6) : startDate;
   const isThisYear = endDate.slice(0, 4) === today.slice(0, 4);
   if (period === 'day')
-    return formatDate(startDate, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear');
+    return formatDate(startDate, isThisYear ? 'weekdayDayMonth' : 'weekdayDayMonthYear');
   return `${formatDate(startDate, 'dayShortMonth')} – ${formatDate(endDate, isThisYear ? 'dayShortMonth' : 'dayMonthYear')}`;
 }

@@ -3,21 +3,38 @@ import { API_LIMITS } from '@/types/api-limits';
 import { formatNumberInput, parseNumber, roundNumber } from '@/utils/numbers';
 import { truncateText } from '@/utils/text';
 
-export const ITEM_NUMBER_FIELDS = ['grams', 'kcal', 'proteinG', 'carbsG', 'fatG'] as const;
+const ITEM_NUMBER_FIELDS = ['grams', 'kcal', 'proteinG', 'carbsG', 'fatG'] as const;
 
-// A plain leading amount, as in "2 large" or "1,5 cups", but not in "1 1/2 cups" or "2-3".
-const AMOUNT_PATTERN = /^(\d+(?:[.,]\d+)?)(\s*[a-z×][^\d]*)?$/i;
+// One leading amount, as in "2 large", "1,5 cups" or "1/2 cup", but not in "1 1/2 cups" or "2-3".
+const QUANTITY_PATTERN = /^(\d+(?:[.,]\d+)?)(?:\/([1-9]))?(\s*[a-z×][^\d]*)?$/i;
+
+function parseQuantity(quantity: string): { amount: number; unit: string } | null {
+  const [, numeratorText = '', denominator = '1', unit = ''] =
+    QUANTITY_PATTERN.exec(quantity.trim()) ?? [];
+  const numerator = parseNumber(numeratorText, 'number');
+  return typeof numerator === 'number' ? { amount: numerator / Number(denominator), unit } : null;
+}
 
 /** "2 large" doubles to "4 large". A quantity without a plain amount becomes "2 × a handful". */
 export function scaleQuantity(quantity: string, factor: number): string {
   if (quantity === '' || factor === 1) return quantity;
-  const [, amountText = '', unit = ''] = AMOUNT_PATTERN.exec(quantity) ?? [];
-  const amount = parseNumber(amountText, 'number');
-  const scaledQuantity =
-    typeof amount === 'number'
-      ? formatNumberInput(amount * factor, 2) + unit
-      : `${formatNumberInput(factor, 2)} × ${quantity}`;
+  const parsed = parseQuantity(quantity);
+  const scaledQuantity = parsed
+    ? formatNumberInput(parsed.amount * factor, 2) + parsed.unit
+    : `${formatNumberInput(factor, 2)} × ${quantity}`;
   return truncateText(scaledQuantity, API_LIMITS.EntryItem.quantity.maxLength);
+}
+
+/** 2 from "1 wrap" to "2 wraps". Null unless both are amounts of the same unit. */
+export function getQuantityFactor(previousQuantity: string, quantity: string): number | null {
+  const [previous, next] = [previousQuantity, quantity].map(parseQuantity);
+  if (!previous?.amount || !next) return null;
+  const getStem = (unit: string): string =>
+    unit
+      .trim()
+      .toLowerCase()
+      .replace(/[es]+$/, '');
+  return getStem(next.unit) === getStem(previous.unit) ? next.amount / previous.amount : null;
 }
 
 export function scaleItem(item: EntryItem, factor: number): EntryItem {

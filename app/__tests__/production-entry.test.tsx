@@ -9,7 +9,9 @@ jest.mock('expo', () => ({
   isRunningInExpoGo: () => false,
 }));
 
-// jest-expo stands in for Expo's native modules. HealthKit's come through Nitro, which it does not cover.
+// jest-expo stands in for most native modules, but not for these.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => new Proxy({}, { get: () => jest.fn() }) },
 }));

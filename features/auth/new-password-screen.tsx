@@ -35,7 +35,11 @@ export function NewPasswordScreen({ route }: AuthScreenProps<'NewPassword'>): Re
     >
       <ScreenIntroduction
         title="Choose a new password"
-        message="You're signed in. You can also skip this, and keep signing in with e-mailed codes."
+        message={
+          credentials.user.hasPassword
+            ? "You're signed in. A new password signs out your other phones."
+            : 'Your e-mail is confirmed. To keep the account yours alone, any earlier password and sign-ins have ended. Choose a password, or keep using e-mailed codes.'
+        }
       />
       <NewPasswordField
         control={control}

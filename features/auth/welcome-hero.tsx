@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
@@ -10,15 +10,13 @@ import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import { EntrySummary } from '@/features/entries/entry-summary';
+import { useWindowSize } from '@/hooks/use-window-size';
 
 const EXAMPLE_NUTRITION = { kcal: 224, proteinG: 16, carbsG: 16, fatG: 11 };
 
-// Below this height the example would push the form off the first screen.
-const MIN_HEIGHT_FOR_EXAMPLE = 800;
-
 export function WelcomeHero(): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const hasRoom = height / fontScale >= MIN_HEIGHT_FOR_EXAMPLE;
+  // On a short screen the example would push the form out of view.
+  const hasRoom = !useWindowSize().isShort;
   return (
     <View style={hasRoom ? styles.hero : styles.compactHero}>
       <Row gap="md">

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { Fragment, type ReactElement, useEffect, useRef, useState } from 'react';
+import { Fragment, type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -49,7 +49,7 @@ function ConversationEnd({ history, sending, canSend, onSuggestion }: Props): Re
             <TypingBubble />
           ) : (
             <Row justify="flex-end" wrap style={styles.actions}>
-              <Text aria-live="polite" variant="small" color="textMuted">
+              <Text accessibilityLiveRegion="polite" variant="small" color="textMuted">
                 Not sent
               </Text>
               <Chip
@@ -80,11 +80,14 @@ export function MessageList(props: Props): ReactElement {
   const [endHeight, setEndHeight] = useState(0);
   const lastMessageId = messages.at(-1)?.id;
 
-  // The end stays in view when it grows and when the keyboard shrinks the list.
-  useEffect(
-    () => void listRef.current?.scrollToEnd({ animated: false }),
-    [lastMessageId, listHeight, endHeight],
-  );
+  const isAwaitingReply = props.sending.outgoingMessages.length > 0;
+  const getLastIndex = useEffectEvent(() => messages.length - 1);
+
+  // Follows the conversation, also when the keyboard shrinks the list. A long reply shows from its start.
+  useEffect(() => {
+    if (isAwaitingReply) void listRef.current?.scrollToEnd({ animated: false });
+    else void listRef.current?.scrollToIndex({ index: getLastIndex(), animated: false });
+  }, [isAwaitingReply, lastMessageId, listHeight, endHeight]);
 
   return (
     <View onLayout={(event) => setListHeight(event.nativeEvent.layout.height)} style={styles.list}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/button';
@@ -22,6 +22,7 @@ export function ActivitySheet({ entry, onSave, onClose }: Props): ReactElement {
   const {
     control,
     formState: { isDirty, dirtyFields },
+    setValue,
     handleSubmit,
   } = useForm({
     defaultValues: {
@@ -30,6 +31,28 @@ export function ActivitySheet({ entry, onSave, onClose }: Props): ReactElement {
       kcalBurned: formatNumberInput(entry.kcalBurned),
     },
   });
+
+  const [isBurnedTyped, setIsBurnedTyped] = useState(false);
+
+  /** Estimated burned kcal follow the duration or the distance, until the user types their own. */
+  function rescaleBurned(amount: number | null, savedAmount: number | null): void {
+    if (
+      isBurnedTyped ||
+      entry.source === 'health' ||
+      !entry.kcalBurned ||
+      !savedAmount ||
+      amount === null ||
+      amount < 0
+    )
+      return;
+    setValue(
+      'kcalBurned',
+      formatNumberInput(
+        Math.min(LIMITS.kcalBurned.maximum, (entry.kcalBurned * amount) / savedAmount),
+      ),
+      { shouldDirty: true },
+    );
+  }
 
   // Only edited fields are saved: a distance that passed through miles would otherwise drift.
   const submitForm = handleSubmit((values) => {
@@ -59,6 +82,9 @@ export function ActivitySheet({ entry, onSave, onClose }: Props): ReactElement {
         name="duration"
         label="Duration (minutes)"
         limits={LIMITS.durationMin}
+        onChangeText={(text) =>
+          rescaleBurned(readNumberField(text, LIMITS.durationMin), entry.durationMin)
+        }
       />
       {isActivity && (
         <NumberField
@@ -66,6 +92,9 @@ export function ActivitySheet({ entry, onSave, onClose }: Props): ReactElement {
           name="distance"
           label={`Distance (${getUnit('distance', units).symbol})`}
           limits={convertLimits(LIMITS.distanceKm, 'distance', units)}
+          onChangeText={(text) =>
+            rescaleBurned(readMeasureField(text, 'distance', units), entry.distanceKm)
+          }
         />
       )}
       {isActivity && !hideCalories && (
@@ -74,6 +103,7 @@ export function ActivitySheet({ entry, onSave, onClose }: Props): ReactElement {
           name="kcalBurned"
           label="Burned (kcal)"
           limits={LIMITS.kcalBurned}
+          onChangeText={() => setIsBurnedTyped(true)}
         />
       )}
     </Sheet>

@@ -33,11 +33,13 @@ export function EntryCardDetails({ entry }: { entry: Entry }): ReactElement | nu
   }
   if (state !== 'complete' || entry.kind === 'leisure') return null;
   if (entry.kind === 'activity') return <Note text={describeActivity(entry, units)} />;
-  if (hideCalories) return <Note text={entry.items.map(({ name }) => name).join(' · ')} />;
+  const itemNames = <Note text={entry.items.map(({ name }) => name).join(' · ')} />;
+  if (hideCalories) return itemNames;
 
   const unknownNames = entry.items.filter(({ estimated }) => !estimated).map(({ name }) => name);
   return (
     <>
+      {entry.hasPhoto && entry.rawText !== '' && itemNames}
       <MacroLegend nutrition={entry} compact />
       {unknownNames.length > 0 && <Note text={`No estimate for ${unknownNames.join(', ')}`} />}
     </>

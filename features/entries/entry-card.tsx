@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/badge';
 import { Card } from '@/components/card';
@@ -58,22 +58,24 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntr
         </EntrySummary>
       </Touchable>
       {prompt && (
-        <Row justify="space-between" gap="xs" wrap style={styles.prompt}>
-          <Text variant="small" color="textMuted">
-            {state === 'failed' && hasNumbers(entry) ? 'No new estimate' : prompt.note}
-          </Text>
-          <Row>
-            {state === 'failed' && (
-              <Chip
-                label="Retry"
-                variant="tinted"
-                compact
-                onPress={() => sync.enqueue({ type: 'estimateEntry', entryId: entry.id })}
-              />
-            )}
-            <Chip label={prompt.editLabel} variant="tinted" compact onPress={openDetail} />
+        <Pressable accessible={false} tabIndex={-1} onPress={openDetail}>
+          <Row justify="space-between" gap="xs" wrap style={styles.prompt}>
+            <Text variant="small" color="textMuted">
+              {state === 'failed' && hasNumbers(entry) ? 'No new estimate' : prompt.note}
+            </Text>
+            <Row>
+              {state === 'failed' && (
+                <Chip
+                  label="Retry"
+                  variant="tinted"
+                  compact
+                  onPress={() => sync.enqueue({ type: 'estimateEntry', entryId: entry.id })}
+                />
+              )}
+              <Chip label={prompt.editLabel} variant="tinted" compact onPress={openDetail} />
+            </Row>
           </Row>
-        </Row>
+        </Pressable>
       )}
     </Card>
   );

@@ -4,6 +4,7 @@ import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
 import { LimitBanner } from '@/components/limit-banner';
 import { Text } from '@/components/text';
+import { isMeasured } from '@/features/entries/entry-presentation';
 import type { EntryActions } from '@/features/entries/use-entry-actions';
 import type { EntryDraft } from '@/features/entries/use-entry-draft';
 import { useCreditsLeft } from '@/hooks/use-credits';
@@ -14,20 +15,21 @@ type Props = { draft: EntryDraft; actions: EntryActions };
 const MIN_BUTTON_WIDTH = 140;
 
 export function EntryDetailFooter({
-  draft: { entry, changes, isValid },
+  draft: { entry, changes, hasChanges, isValid },
   actions,
 }: Props): ReactElement {
   const counter = entry.hasPhoto ? 'photos' : 'parses';
   const creditsLeft = useCreditsLeft(counter);
   const hasFailed = entry.status === 'failed';
-  const mainButton = entry.confirmed ? (
-    <Button label="Save" disabled={!isValid} onPress={actions.saveEntry} />
-  ) : (
-    <Button label="Confirm" disabled={!isValid} onPress={actions.confirmEntry} />
-  );
+  const isPending = entry.status === 'pending';
+  const mainButton =
+    entry.confirmed || (isPending && hasChanges) ? (
+      <Button label="Save" disabled={!isValid} onPress={actions.saveEntry} />
+    ) : (
+      <Button label="Confirm" disabled={!isValid || isPending} onPress={actions.confirmEntry} />
+    );
 
-  // These numbers were measured, so there is nothing to estimate.
-  if (entry.source === 'health' || entry.source === 'routine') return mainButton;
+  if (isMeasured(entry)) return mainButton;
 
   // A new note or a failure calls for another estimate before the review.
   if (!entry.confirmed && !hasFailed && changes.rawText === undefined) {
@@ -47,7 +49,7 @@ export function EntryDetailFooter({
           label={hasFailed ? 'Retry' : 'Re-estimate'}
           icon="sparkles"
           variant="secondary"
-          disabled={!isValid || creditsLeft === 0 || entry.status === 'pending'}
+          disabled={!isValid || creditsLeft === 0 || isPending}
           onPress={actions.estimateEntry}
         />
         {mainButton}

@@ -26,7 +26,6 @@ import { useLeaveConfirmation } from '@/hooks/use-leave-confirmation';
 import { useResource } from '@/hooks/use-resource';
 import { useSession } from '@/hooks/use-session';
 import { findEntry, type JournalEntry } from '@/store/journal';
-import { estimateLineCount } from '@/utils/text';
 
 function EntryEditor({ savedEntry }: { savedEntry: JournalEntry }): ReactElement {
   useResource({ type: 'day', date: savedEntry.date });
@@ -37,24 +36,14 @@ function EntryEditor({ savedEntry }: { savedEntry: JournalEntry }): ReactElement
   const canRepeat =
     draft.isValid && getEntryState(entry) === 'complete' && entry.source !== 'routine';
 
-  return (
-    <ScrollScreen
-      header={
-        <ScreenHeader
-          title={getEntryHeading(entry)}
-          action={
-            <IconButton icon="trash-outline" label="Delete entry" onPress={actions.deleteEntry} />
-          }
-        />
-      }
-      footer={<EntryDetailFooter draft={draft} actions={actions} />}
-    >
-      {entry.hasPhoto && <EntryPhoto entry={entry} variant="full" />}
+  // A photo's items come before its note while they wait for review.
+  const description = (
+    <>
       <TextField
         label="Entry text"
         isLabelHidden
         multiline
-        numberOfLines={estimateLineCount(entry.rawText, 6)}
+        numberOfLines={6}
         enterKeyHint="done"
         blurOnSubmit
         placeholder={entry.hasPhoto ? 'Add a note' : undefined}
@@ -69,8 +58,26 @@ function EntryEditor({ savedEntry }: { savedEntry: JournalEntry }): ReactElement
         style={styles.text}
       />
       <EntryPropertyChips draft={draft} />
-      <EntryStateNotice entry={entry} />
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={getEntryHeading(entry)}
+          action={
+            <IconButton icon="trash-outline" label="Delete entry" onPress={actions.deleteEntry} />
+          }
+        />
+      }
+      footer={<EntryDetailFooter draft={draft} actions={actions} />}
+    >
+      {entry.hasPhoto && <EntryPhoto entry={entry} variant="full" />}
+      {entry.confirmed && description}
+      <EntryStateNotice entry={entry} hasNewText={draft.changes.rawText !== undefined} />
       {entry.kind === 'food' ? <MealEditor draft={draft} /> : <ActivityEditor draft={draft} />}
+      {!entry.confirmed && description}
       <Row>
         <View style={styles.disclaimer}>
           <Disclaimer />

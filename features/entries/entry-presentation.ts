@@ -25,6 +25,11 @@ export function hasNumbers(entry: Entry): boolean {
   );
 }
 
+/** A workout whose numbers were recorded. It has nothing to estimate, and stays an activity. */
+export function isMeasured({ source }: Entry): boolean {
+  return source === 'health' || source === 'routine';
+}
+
 export function getEntryState(entry: Entry): EntryState {
   if (entry.status === 'pending' || entry.status === 'failed') return entry.status;
   if (!entry.confirmed) return 'unconfirmed';

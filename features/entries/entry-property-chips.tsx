@@ -8,6 +8,7 @@ import { Sheet } from '@/components/sheet';
 import { TimePicker } from '@/components/time-picker';
 import { DateSheet } from '@/features/entries/date-sheet';
 import { ENTRY_KINDS } from '@/features/entries/entry-kinds';
+import { isMeasured } from '@/features/entries/entry-presentation';
 import type { EntryDraft } from '@/features/entries/use-entry-draft';
 import { useToday } from '@/hooks/use-clock';
 import { formatRelativeDate, formatTime } from '@/utils/date-formats';
@@ -43,12 +44,14 @@ export function EntryPropertyChips({
         icon="time-outline"
         onPress={() => setOpenSheet('time')}
       />
-      <Chip
-        aria-label={`Type: ${kind.label}`}
-        label={kind.label}
-        icon={kind.icon}
-        onPress={() => setOpenSheet('kind')}
-      />
+      {!isMeasured(entry) && (
+        <Chip
+          aria-label={`Type: ${kind.label}`}
+          label={kind.label}
+          icon={kind.icon}
+          onPress={() => setOpenSheet('kind')}
+        />
+      )}
       {openSheet === 'date' && (
         <DateSheet
           date={entry.date}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
-import { getEntryState, hasNumbers } from '@/features/entries/entry-presentation';
+import { getEntryState, hasNumbers, isMeasured } from '@/features/entries/entry-presentation';
 import { useStatus } from '@/hooks/use-session';
 import type { Entry } from '@/types/api';
 
-export function EntryStateNotice({ entry }: { entry: Entry }): ReactElement | null {
+type Props = { entry: Entry; hasNewText: boolean };
+
+export function EntryStateNotice({ entry, hasNewText }: Props): ReactElement | null {
   const isOnline = useStatus((status) => status.isOnline);
   switch (getEntryState(entry)) {
     case 'pending':
@@ -34,6 +36,8 @@ export function EntryStateNotice({ entry }: { entry: Entry }): ReactElement | nu
         <Banner accent="green" icon="eye-outline" message="These items count once you confirm." />
       );
     default:
-      return null;
+      return hasNewText && hasNumbers(entry) && !isMeasured(entry) ? (
+        <Banner message="The numbers are for the earlier words. Re-estimate to update them." />
+      ) : null;
   }
 }

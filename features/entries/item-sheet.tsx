@@ -15,7 +15,7 @@ import {
 } from '@/features/entries/item-form';
 import type { EntryItem } from '@/types/api';
 import { API_LIMITS } from '@/types/api-limits';
-import { isWithinItemLimits, scaleItem } from '@/utils/item-scaling';
+import { getQuantityFactor, isWithinItemLimits, scaleItem } from '@/utils/item-scaling';
 import { readNumberField, validateLength, validateRequiredText } from '@/utils/validation';
 
 type Props = {
@@ -33,18 +33,27 @@ export function ItemSheet({ item, hideCalories, onSave, onRemove, onClose }: Pro
   const { control, formState, getValues, setValue, setError, handleSubmit } = useForm({
     defaultValues: convertItemToValues(item ?? EMPTY_ITEM),
   });
-  // Grams rescale from the last numbers that the user saw or typed, not from the previous keystroke.
+  // An amount rescales from the last numbers that the user saw or typed, not from the previous keystroke.
   const [baseItem, setBaseItem] = useState(item ?? EMPTY_ITEM);
-  const [isQuantityTyped, setIsQuantityTyped] = useState(false);
+  const [hasNewUnit, setHasNewUnit] = useState(false);
   const updateBaseItem = (): void => setBaseItem(convertValuesToItem(getValues()));
 
-  function rescaleItem(gramsText: string): void {
-    const grams = readNumberField(gramsText, LIMITS.grams);
-    if (grams === null || grams < 0 || !baseItem.grams) return;
-    const values = convertItemToValues(scaleItem(baseItem, grams / baseItem.grams));
-    if (!isQuantityTyped) setValue('quantity', values.quantity);
-    for (const field of NUTRITION_FIELDS)
+  function fillScaledFields(factor: number, amountFields: ('quantity' | 'grams')[]): void {
+    const values = convertItemToValues(scaleItem(baseItem, factor));
+    for (const field of [...amountFields, ...NUTRITION_FIELDS])
       setValue(field, values[field], { shouldValidate: formState.isSubmitted });
+  }
+
+  function rescaleByGrams(text: string): void {
+    const grams = readNumberField(text, LIMITS.grams);
+    if (grams !== null && grams >= 0 && baseItem.grams)
+      fillScaledFields(grams / baseItem.grams, hasNewUnit ? [] : ['quantity']);
+  }
+
+  function rescaleByQuantity(text: string): void {
+    const factor = getQuantityFactor(baseItem.quantity, text);
+    setHasNewUnit(factor === null);
+    if (factor !== null) fillScaledFields(factor, ['grams']);
   }
 
   const submitForm = handleSubmit((values) => {
@@ -78,7 +87,7 @@ export function ItemSheet({ item, hideCalories, onSave, onRemove, onClose }: Pro
           autoCapitalize="none"
           enterKeyHint="done"
           validate={(text) => validateLength(text, LIMITS.quantity)}
-          onChangeText={() => setIsQuantityTyped(true)}
+          onChangeText={rescaleByQuantity}
         />
         <NumberField
           control={control}
@@ -86,7 +95,7 @@ export function ItemSheet({ item, hideCalories, onSave, onRemove, onClose }: Pro
           label="Grams"
           placeholder="Optional"
           limits={LIMITS.grams}
-          onChangeText={rescaleItem}
+          onChangeText={rescaleByGrams}
         />
       </Columns>
       {!hideCalories && (

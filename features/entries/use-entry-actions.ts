@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { getEntryTitle } from '@/features/entries/entry-presentation';
 import type { EntryDraft } from '@/features/entries/use-entry-draft';
 import { useLogEntry } from '@/features/entries/use-log-entry';
@@ -25,6 +27,7 @@ export function useEntryActions(
   draft: EntryDraft,
   leaveScreen: () => void,
 ): EntryActions {
+  const navigation = useNavigation();
   const { sync } = useSession();
   const today = useToday();
   const showToast = useToast();
@@ -66,6 +69,8 @@ export function useEntryActions(
     },
 
     repeatEntry() {
+      // A second tap arrives while the screen slides away.
+      if (!navigation.isFocused()) return;
       const { kind, items, durationMin, distanceKm, kcalBurned } = draft.entry;
       saveEntry();
       logEntry({
@@ -82,6 +87,7 @@ export function useEntryActions(
     },
 
     deleteEntry() {
+      if (!navigation.isFocused()) return;
       leaveScreen();
       const undoDeletion = sync.enqueueUndoable({ type: 'deleteEntry', entryId }, UNDO_DELAY_MS);
       showToast({

@@ -5,8 +5,11 @@ import { Chip } from '@/components/chip';
 import { Row } from '@/components/row';
 import { SectionHeader } from '@/components/section-header';
 import { Text } from '@/components/text';
+import { ReminderAccessNote } from '@/features/habits/reminder-access-note';
 import { useDayHabits } from '@/features/habits/use-day-habits';
 import { useHabitCheck } from '@/features/habits/use-habit-check';
+import { useHasReminders } from '@/features/habits/use-has-reminders';
+import { useStatus } from '@/hooks/use-session';
 import type { Habit } from '@/types/api';
 import { formatTime } from '@/utils/date-formats';
 
@@ -28,6 +31,9 @@ function HabitChip({ habit, date }: { habit: Habit; date: string }): ReactElemen
 export function HabitSection({ date }: { date: string }): ReactElement {
   const navigation = useNavigation();
   const habits = useDayHabits(date);
+  const hasReminders = useHasReminders();
+  // On a new phone the reminders are on already, so no switch leads to the prompt.
+  const wasNeverAsked = useStatus(({ access }) => access.notifier === 'undetermined');
   return (
     <>
       <SectionHeader
@@ -44,6 +50,7 @@ export function HabitSection({ date }: { date: string }): ReactElement {
         ))}
         {habits.length === 0 && <Text color="textMuted">None planned for this day.</Text>}
       </Row>
+      {hasReminders && wasNeverAsked && <ReminderAccessNote />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
@@ -52,20 +53,32 @@ export function HabitSheet({ habit, onClose }: Props): ReactElement {
   const { generateId } = useServices();
   const { sync } = useSession();
   const [isDeleting, setIsDeleting] = useState(false);
-  const { control, formState, handleSubmit } = useForm({
+  const savedTiming = { time: habit?.time ?? null, reminder: habit?.reminder ?? false };
+  const {
+    control,
+    formState: { isDirty },
+    handleSubmit,
+  } = useForm({
     defaultValues: {
       name: habit?.name ?? '',
       days: habit?.days ?? WEEKDAYS,
-      timing: { time: habit?.time ?? null, reminder: habit?.reminder ?? false },
+      timing: savedTiming,
     },
   });
 
   function submitForm(archived: boolean): Promise<void> {
     return handleSubmit(({ name, days, timing }) => {
       const fields = { name: name.trim(), days, ...timing };
+      // Only what changed, so that another phone's edits to the other fields stay.
+      const changes = {
+        ...(fields.name !== habit?.name && { name: fields.name }),
+        ...(!shallow(days, habit?.days) && { days }),
+        ...(!shallow(timing, savedTiming) && timing),
+        ...(archived && { archived }),
+      };
       sync.enqueue(
         habit
-          ? { type: 'updateHabit', habitId: habit.id, changes: { ...fields, archived } }
+          ? { type: 'updateHabit', habitId: habit.id, changes }
           : { type: 'createHabit', habit: { ...fields, id: generateId() } },
       );
       onClose();
@@ -75,7 +88,7 @@ export function HabitSheet({ habit, onClose }: Props): ReactElement {
   return (
     <Sheet
       title={habit ? 'Edit habit' : 'New habit'}
-      hasUnsavedChanges={formState.isDirty}
+      hasUnsavedChanges={isDirty}
       onClose={onClose}
       footer={
         <>

@@ -8,6 +8,7 @@ import { MessageCard } from '@/components/message-card';
 import { ResourcePlaceholder } from '@/components/resource-placeholder';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
+import { Text } from '@/components/text';
 import { ArchivedHabits } from '@/features/habits/archived-habits';
 import { HabitCard } from '@/features/habits/habit-card';
 import { HabitSheet } from '@/features/habits/habit-sheet';
@@ -63,6 +64,11 @@ export function HabitsScreen(): ReactElement {
           icon="cloud-offline-outline"
           message="Some of this week's ticks haven't reached this phone yet."
         />
+      )}
+      {activeHabits.length > 0 && (
+        <Text variant="eyebrow" color="textMuted">
+          Ticked this week
+        </Text>
       )}
       {activeHabits.map((habit) => (
         <HabitCard key={habit.id} habit={habit} today={today} onEdit={() => setSheet({ habit })} />

@@ -6,6 +6,7 @@ import { Card } from '@/components/card';
 import { Figure } from '@/components/figure';
 import { listChartBars } from '@/features/history/chart-bars';
 import { PeriodChart } from '@/features/history/period-chart';
+import { useWindowSize } from '@/hooks/use-window-size';
 import { getPeriodKey } from '@/store/journal';
 import type { Summary } from '@/types/api';
 import { formatCount, formatNumber, sumBy } from '@/utils/numbers';
@@ -16,7 +17,9 @@ export function ChartCard({ summary, today, hideCalories }: Props): ReactElement
   const isDay = summary.period === 'day';
   const bars = listChartBars(summary, hideCalories);
   const entryCount = sumBy(summary.days, (day) => day.entryCount);
-  const badge = !isDay && <Badge label={`${formatCount(summary.loggedDayCount, 'day')} logged`} />;
+  const { isNarrow } = useWindowSize();
+  const loggedDays = formatCount(summary.loggedDayCount, 'day');
+  const badge = !isDay && <Badge label={isNarrow ? loggedDays : `${loggedDays} logged`} />;
   return (
     <Card variant="main" style={styles.card}>
       {hideCalories ? (

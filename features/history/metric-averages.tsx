@@ -13,7 +13,7 @@ import { convertFromMetric, getUnit } from '@/utils/units';
 
 /** Shorter than on Today, to fit a third of the screen. */
 function formatWater(waterMl: number, units: Units): string {
-  if (units === 'metric') return `${formatNumber(waterMl / 1000, 1)} l`;
+  if (units === 'metric' && waterMl >= 1000) return `${formatNumber(waterMl / 1000, 1)} l`;
   return `${formatNumber(convertFromMetric(waterMl, 'volume', units))} ${getUnit('volume', units).symbol}`;
 }
 

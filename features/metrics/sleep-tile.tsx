@@ -11,13 +11,14 @@ export function SleepTile({ date }: { date: string }): ReactElement {
   const isImported = useJournal(
     (journal) => getDay(journal, date).metrics.sleepSource === 'health',
   );
+  const emptyValue = useJournal((journal) => (getDay(journal, date).isLoaded ? 'Add' : '–'));
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <StatTile
         icon="moon"
         accent="indigo"
-        value={sleepMin === null ? 'Add' : formatDuration(sleepMin)}
+        value={sleepMin === null ? emptyValue : formatDuration(sleepMin)}
         label={isImported ? 'Sleep, from Health' : 'Sleep'}
         onPress={() => setIsEditing(true)}
       />

@@ -37,7 +37,7 @@ export function WaterCard({ date }: { date: string }): ReactElement {
       <Row style={styles.row}>
         <IconTile icon="water" accent="blue" />
         <View style={styles.texts}>
-          <Text aria-live="polite" variant="heading">
+          <Text accessibilityLiveRegion="polite" variant="heading">
             {isLoaded ? amount : addedAmount}
           </Text>
           <Text variant="small" color="textMuted">

@@ -15,10 +15,23 @@ import { WaterTapCard } from '@/features/settings/water-tap-card';
 import { useDeviceAccess } from '@/hooks/use-device-access';
 import { useAccount } from '@/hooks/use-journal';
 import { useSession } from '@/hooks/use-session';
+import { useWindowSize } from '@/hooks/use-window-size';
+
+const consentCard = (
+  <ListGroup>
+    <ListRow
+      icon="sparkles"
+      iconSize={sizes.touchTarget}
+      title="How estimates are made"
+      description="What you log, and any Health data you connect, is sent to an AI model for estimates, readings and chat."
+    />
+  </ListGroup>
+);
 
 export function OnboardingScreen(): ReactElement {
   const { sync } = useSession();
   const account = useAccount();
+  const { isShort } = useWindowSize();
   const pedometer = useDeviceAccess('pedometer');
   const [units, setUnits] = useState(account.units);
   const [waterTapMl, setWaterTapMl] = useState(account.waterTapMl);
@@ -36,20 +49,15 @@ export function OnboardingScreen(): ReactElement {
         title="Make it yours"
         message="You can change all of this later in Settings."
       />
+      {/* What the button agrees to is in view without scrolling. */}
+      {isShort && consentCard}
       <NameField control={form.control} />
       <Field label="Units">
         <UnitsControl units={units} onChange={setUnits} />
       </Field>
       <WaterTapCard waterTapMl={waterTapMl} units={units} onChange={setWaterTapMl} />
       <HealthLinkCard />
-      <ListGroup>
-        <ListRow
-          icon="sparkles"
-          iconSize={sizes.touchTarget}
-          title="How estimates are made"
-          description="What you log, and any Health data you connect, is sent to an AI model for estimates, readings and chat."
-        />
-      </ListGroup>
+      {!isShort && consentCard}
     </ScrollScreen>
   );
 }

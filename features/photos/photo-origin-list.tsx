@@ -32,7 +32,7 @@ export function PhotoOriginList({ status, onResult }: Props): ReactElement {
           icon="camera"
           iconSize={sizes.touchTarget}
           title="Take a photo"
-          description="From above, with the whole plate in view"
+          description="Get the whole plate in view"
           onPress={() => photoSource.pickPhoto('camera').then(onResult)}
         />
         <ListRow

@@ -22,7 +22,7 @@ type Props = { date: string; initialResult: PickResult; onClose: () => void };
 export function PhotoSheet({ date, initialResult, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const { photoSource, clock, generateId } = useServices();
-  const { sync } = useSession();
+  const { stores, sync } = useSession();
   const isOnline = useStatus((status) => status.isOnline);
   const canEstimateNow = useCreditsLeft('photos') > 0 && isOnline;
   const [result, setResult] = useState(initialResult);
@@ -31,7 +31,7 @@ export function PhotoSheet({ date, initialResult, onClose }: Props): ReactElemen
 
     setError,
     handleSubmit,
-  } = useForm({ defaultValues: { note: '' } });
+  } = useForm({ defaultValues: { note: stores.logDraft.getState().text } });
 
   async function logPhoto(uri: string, note: string): Promise<void> {
     const photoId = await photoSource.storePhoto(uri).catch(() => null);
@@ -47,6 +47,7 @@ export function PhotoSheet({ date, initialResult, onClose }: Props): ReactElemen
       source: 'photo',
     } as const;
     sync.enqueue({ type: 'createPhotoEntry', entry, photoId });
+    stores.logDraft.setState({ text: '' });
     playLightHaptic();
     onClose();
     if (canEstimateNow) navigation.navigate('EntryDetail', { entryId: entry.id });

@@ -16,6 +16,7 @@ import { usePaywall } from '@/features/premium/use-paywall';
 import { useAccount } from '@/hooks/use-journal';
 import { useServices } from '@/hooks/use-services';
 import { useStatus } from '@/hooks/use-session';
+import { useWindowSize } from '@/hooks/use-window-size';
 import type { ProductId } from '@/services/device/billing';
 import { getLocalDateTime } from '@/services/device/clock';
 import { formatDate } from '@/utils/date-formats';
@@ -23,9 +24,10 @@ import { formatDate } from '@/utils/date-formats';
 const header = <ScreenHeader backIcon="close" backLabel="Close" />;
 
 function Introduction({ title, message }: { title: string; message: string }): ReactElement {
+  const { isShort } = useWindowSize();
   return (
     <View style={styles.introduction}>
-      <Logo size={64} />
+      {!isShort && <Logo size={64} />}
       <Text role="heading" variant="title" centered>
         {title}
       </Text>
@@ -37,6 +39,7 @@ function Introduction({ title, message }: { title: string; message: string }): R
 }
 
 function Offer(): ReactElement {
+  const { isShort } = useWindowSize();
   const isOnline = useStatus((status) => status.isOnline);
   const { products, isBusy, notice, reloadProducts, purchaseProduct, restorePurchase } =
     usePaywall();
@@ -72,8 +75,10 @@ function Offer(): ReactElement {
         title="Dayleaf Premium"
         message="More room to write. Your journal stays free."
       />
-      <TierComparison />
+      {/* Both plans are in view without scrolling. */}
+      {!isShort && <TierComparison />}
       <PlanList products={products} selectedId={product?.id} onSelect={setSelectedId} />
+      {isShort && <TierComparison />}
     </ScrollScreen>
   );
 }

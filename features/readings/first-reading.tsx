@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
 import type { ReadingGeneration } from '@/features/readings/use-reading-generation';
 import { useCreditsLeft, useLimitMessage } from '@/hooks/use-credits';
+import { usePremiumAction } from '@/hooks/use-premium-action';
 import { useStatus } from '@/hooks/use-session';
 import { describeError, getErrorCode } from '@/services/api/api-error';
 
@@ -24,6 +25,7 @@ export function FirstReading({
   const isOnline = useStatus((status) => status.isOnline);
   const hasCredit = useCreditsLeft('readings') > 0;
   const limitMessage = useLimitMessage('readings');
+  const premiumAction = usePremiumAction();
   const hasStarted = useRef(false);
 
   useEffect(() => {
@@ -47,7 +49,9 @@ export function FirstReading({
         illustration={<IconTile icon="moon" accent="indigo" size={60} />}
         title="More tomorrow"
         message={limitMessage}
-      />
+      >
+        {premiumAction && <Chip variant="tinted" {...premiumAction} />}
+      </MessageCard>
     );
   }
   if (getErrorCode(error) === 'empty_period') {
@@ -77,7 +81,7 @@ export function FirstReading({
   }
   return (
     <Card variant="main" style={styles.writing}>
-      <Text aria-live="polite" variant="label" color="textMuted">
+      <Text accessibilityLiveRegion="polite" variant="label" color="textMuted">
         Reading your entries…
       </Text>
       {LINE_WIDTHS.map((width) => (

@@ -9,11 +9,12 @@ import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { Text } from '@/components/text';
 import { ExerciseCard } from '@/features/routines/exercise-card';
-import { validateSession } from '@/features/routines/set-drafts';
+import { listSetLogs, validateSession } from '@/features/routines/set-drafts';
 import { getElapsedMs, useGymSession } from '@/features/routines/use-gym-session';
 import { useClockValue } from '@/hooks/use-clock';
 import { useOpenDay } from '@/hooks/use-open-day';
 import type { GymSession } from '@/store/gym-session';
+import { formatCount } from '@/utils/numbers';
 
 function SessionTimer({ session }: { session: GymSession }): ReactElement {
   const seconds = useClockValue((clock) => Math.floor(getElapsedMs(session, clock) / 1000));
@@ -59,9 +60,15 @@ export function GymSessionScreen({
         <>
           {wasRefused && <FieldError message={validateSession(session)} />}
           <Button label="Finish" onPress={submitSession} />
+          <Text variant="small" color="textMuted" centered>
+            {formatCount(listSetLogs(session).length, 'set')} so far
+          </Text>
         </>
       }
     >
+      <Text variant="small" color="textMuted" centered>
+        Tick a set to take the grey numbers. 0 is body weight.
+      </Text>
       {session.exercises.map((exercise) => (
         <ExerciseCard
           key={exercise.id}
@@ -71,9 +78,7 @@ export function GymSessionScreen({
           onChange={setSets}
         />
       ))}
-      <Text variant="small" color="textMuted" centered>
-        Tick a set to take the numbers in grey. A weight of 0 is body weight.
-      </Text>
+
       {isStored && (
         <Button
           label="Discard this session"

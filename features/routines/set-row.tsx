@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldError } from '@/components/field-error';
 import { IconButton } from '@/components/icon-button';
@@ -15,7 +15,6 @@ import { formatSet, getUnit } from '@/utils/units';
 
 // Five columns share a phone's width, so the table's text scales less than the rest.
 const MAX_FONT_SCALE = 1.3;
-const COLUMN_GAP = 6;
 
 export function SetColumnLabels({ units }: { units: Units }): ReactElement {
   const styles = useStyles();
@@ -26,7 +25,7 @@ export function SetColumnLabels({ units }: { units: Units }): ReactElement {
     ['Reps', styles.inputColumn],
   ] as const;
   return (
-    <Row aria-hidden style={[styles.row, styles.labels]}>
+    <Row aria-hidden style={styles.row}>
       {columns.map(([label, style]) => (
         <Text
           key={label}
@@ -38,6 +37,7 @@ export function SetColumnLabels({ units }: { units: Units }): ReactElement {
           {label}
         </Text>
       ))}
+      <View style={styles.tickColumn} />
     </Row>
   );
 }
@@ -126,8 +126,8 @@ export function SetRow({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { gap: COLUMN_GAP },
-  labels: { paddingRight: sizes.touchTarget + COLUMN_GAP },
+  row: { gap: 6 },
+  tickColumn: { width: sizes.touchTarget },
   numberColumn: { width: 30 },
   previousColumn: { flex: 1 },
   inputColumn: { width: '19%', textAlign: 'center' },

@@ -18,7 +18,7 @@ type GymSessionControls = {
 };
 
 // After this long without a set, the user has left and forgotten to finish.
-const IDLE_TIMEOUT_MS = 30 * 60_000;
+const IDLE_TIMEOUT_MS = 90 * 60_000;
 
 export function getElapsedMs({ startedAtMs, editedAtMs }: GymSession, clock: Clock): number {
   const nowMs = clock.getInstant().getTime();
@@ -65,9 +65,12 @@ export function useGymSession(routineId: string): GymSessionControls {
         const exercises = current.exercises.map((exercise) =>
           exercise.id === exerciseId ? { ...exercise, sets } : exercise,
         );
+        const editedAtMs = clock.getInstant().getTime();
+        // Moves the start past an idle break, which is not part of the workout.
+        const startedAtMs = editedAtMs - getElapsedMs(current, clock);
         return {
           sessions: [
-            { ...current, exercises, editedAtMs: clock.getInstant().getTime() },
+            { ...current, exercises, startedAtMs, editedAtMs },
             ...sessions.filter((other) => other !== current),
           ],
         };

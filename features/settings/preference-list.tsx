@@ -7,11 +7,12 @@ import { Sheet } from '@/components/sheet';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import { ReminderAccessNote } from '@/features/habits/reminder-access-note';
+import { useHasReminders } from '@/features/habits/use-has-reminders';
 import { HealthAccessNote } from '@/features/health/health-access-note';
 import { useHealthLink } from '@/features/health/use-health-link';
 import { UnitsControl } from '@/features/settings/units-control';
 import { WaterTapCard } from '@/features/settings/water-tap-card';
-import { useAccount, useJournal } from '@/hooks/use-journal';
+import { useAccount } from '@/hooks/use-journal';
 import { useSession } from '@/hooks/use-session';
 import type { AccountChanges } from '@/store/mutations';
 import { formatMeasure } from '@/utils/units';
@@ -19,9 +20,7 @@ import { formatMeasure } from '@/utils/units';
 export function PreferenceList(): ReactElement {
   const { sync } = useSession();
   const { units, waterTapMl, remindersEnabled, hideCalories } = useAccount();
-  const hasReminders = useJournal(({ habits }) =>
-    habits?.some(({ reminder, archived }) => reminder && !archived),
-  );
+  const hasReminders = useHasReminders();
   const healthLink = useHealthLink();
   const [openSheet, setOpenSheet] = useState<'units' | 'water' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -62,12 +61,13 @@ export function PreferenceList(): ReactElement {
           icon="eye-off"
           accent="indigo"
           title="Hide calories"
+          description={hideCalories ? 'Earlier readings and replies keep theirs' : undefined}
           isOn={hideCalories}
           onChange={(isOn) => updateAccount({ hideCalories: isOn })}
         />
       </ListGroup>
       <HealthAccessNote link={healthLink} />
-      {remindersEnabled && hasReminders && <ReminderAccessNote />}
+      {hasReminders && <ReminderAccessNote />}
       {openSheet === 'units' && (
         <Sheet title="Units" footer={doneButton} onClose={closeSheet}>
           <UnitsControl units={units} onChange={(value) => updateAccount({ units: value })} />

@@ -1,7 +1,7 @@
 import type { Mutation } from '@/store/mutations';
 
 /** The entry text that `mutation` carries, if any. */
-export function getEntryText(mutation: Mutation): string | undefined {
+function getEntryText(mutation: Mutation): string | undefined {
   switch (mutation.type) {
     case 'createEntry':
       return mutation.entry.rawText;

@@ -7,14 +7,10 @@ import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
-import {
-  describeMutation,
-  describeRejection,
-  getEntryText,
-} from '@/features/sync/describe-mutation';
+import { describeMutation, describeRejection } from '@/features/sync/describe-mutation';
 import { useOpenDay } from '@/hooks/use-open-day';
 import { useSession } from '@/hooks/use-session';
-import type { RejectedMutation } from '@/store/mutations';
+import type { NewEntry, RejectedMutation } from '@/store/mutations';
 
 type CardProps = { rejection: RejectedMutation; onEdit: () => void };
 
@@ -22,14 +18,13 @@ function RejectedChangeCard({ rejection, onEdit }: CardProps): ReactElement {
   const { stores, sync } = useSession();
   const openDay = useOpenDay();
   const { id, mutation, reason } = rejection;
-  const entryText = getEntryText(mutation);
 
-  function moveTextToLogBar(): void {
+  function moveToLogBar({ rawText, date }: NewEntry): void {
     stores.logDraft.setState(({ text }) => ({
-      text: [text, entryText].filter(Boolean).join(', '),
+      text: [text, rawText].filter(Boolean).join(', '),
     }));
     sync.discardRejected(rejection);
-    if ('entry' in mutation) openDay(mutation.entry.date);
+    openDay(date);
     onEdit();
   }
 
@@ -42,8 +37,8 @@ function RejectedChangeCard({ rejection, onEdit }: CardProps): ReactElement {
         {describeRejection(reason)}
       </Text>
       <Row wrap style={styles.actions}>
-        {entryText !== undefined && (
-          <Chip label="Edit" variant="tinted" onPress={moveTextToLogBar} />
+        {mutation.type === 'createEntry' && (
+          <Chip label="Edit" variant="tinted" onPress={() => moveToLogBar(mutation.entry)} />
         )}
         <Chip label="Try again" variant="tinted" onPress={() => sync.enqueue(mutation, id)} />
         <Chip label="Discard" onPress={() => sync.discardRejected(rejection)} />

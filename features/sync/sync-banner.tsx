@@ -75,7 +75,7 @@ function StalledBanner({ head }: { head: QueuedMutation }): ReactElement {
   );
 }
 
-/** The most urgent of the states in which the phone and the server differ. */
+/** Says why the phone and the server differ, when they do. */
 export function SyncBanner(): ReactElement | null {
   const { stores } = useSession();
   const isOnline = useStatus((status) => status.isOnline);
@@ -95,7 +95,7 @@ export function SyncBanner(): ReactElement | null {
         />
       );
     }
-    if (rejections.length > 0) return <RejectedBanner rejections={rejections} />;
+
     if (!isOnline)
       return (
         <Banner
@@ -107,9 +107,15 @@ export function SyncBanner(): ReactElement | null {
   }
 
   const banner = renderBanner();
-  return banner && <View style={styles.banner}>{banner}</View>;
+  if (!banner && rejections.length === 0) return null;
+  return (
+    <View style={styles.banners}>
+      {banner}
+      {rejections.length > 0 && <RejectedBanner rejections={rejections} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  banners: { gap: spacing.sm, marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

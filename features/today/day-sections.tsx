@@ -11,27 +11,30 @@ import { MetricsSection } from '@/features/metrics/metrics-section';
 import { DayReadingCard } from '@/features/readings/day-reading-card';
 import { GymSection } from '@/features/routines/gym-section';
 import { useNextRoutine } from '@/features/routines/use-next-routine';
+import { useToday } from '@/hooks/use-clock';
 import { useJournal } from '@/hooks/use-journal';
 import { useResource } from '@/hooks/use-resource';
 
 /** Everything below the timeline. */
 export function DaySections({ date }: { date: string }): ReactElement {
-  useResource({ type: 'routines' });
+  const routineStatus = useResource({ type: 'routines' });
   const navigation = useNavigation();
-  const hasHabits = useJournal(({ habits }) => Boolean(habits?.length));
+  const habitCount = useJournal(({ habits }) => habits?.length);
+  const isToday = date === useToday();
   const nextRoutine = useNextRoutine();
+  const hasNoRoutines = routineStatus === 'ready' && !nextRoutine;
   const [isAddingHabit, setIsAddingHabit] = useState(false);
   return (
-    <View style={styles.sections}>
+    <View style={[styles.sections, !isToday && styles.aboveTodayLink]}>
       <DayReadingCard date={date} />
-      {hasHabits && <HabitSection date={date} />}
-      {nextRoutine && <GymSection routine={nextRoutine} />}
-      {!(hasHabits && nextRoutine) && (
+      {Boolean(habitCount) && <HabitSection date={date} />}
+      {isToday && nextRoutine && <GymSection routine={nextRoutine} />}
+      {(habitCount === 0 || hasNoRoutines) && (
         <Row wrap>
-          {!hasHabits && (
+          {habitCount === 0 && (
             <Chip label="Add a habit" icon="add" onPress={() => setIsAddingHabit(true)} />
           )}
-          {!nextRoutine && (
+          {hasNoRoutines && (
             <Chip
               label="Add a gym routine"
               icon="barbell"
@@ -46,4 +49,7 @@ export function DaySections({ date }: { date: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: spacing.md, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  sections: { gap: spacing.md, paddingTop: spacing.md },
+  aboveTodayLink: { paddingBottom: spacing.xl },
+});

@@ -16,7 +16,7 @@ export function EstimateLimitNotice(): ReactElement | null {
     <View style={styles.notice}>
       <LimitBanner
         counter={counter}
-        note="Everything you log is still saved."
+        note="Entries still save."
         onDismiss={() => stores.status.setState({ reachedLimit: null })}
       />
     </View>

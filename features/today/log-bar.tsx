@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { Composer } from '@/components/composer';
@@ -12,22 +12,24 @@ import { MealSuggestions } from '@/features/today/meal-suggestions';
 import { useExpansion } from '@/features/today/use-expansion';
 import { useFrequentMealsWatch } from '@/features/today/use-frequent-meals-watch';
 import { type KindChoice, useLogForm } from '@/features/today/use-log-form';
+import { useToday } from '@/hooks/use-clock';
+import { useWindowSize } from '@/hooks/use-window-size';
 import type { FrequentMeal } from '@/types/api';
 
 const AUTO_CHOICE = { value: 'auto', label: 'Auto' } as const;
 const KIND_CHOICES = [AUTO_CHOICE, ...ENTRY_KINDS];
 
-// Below this width the full placeholder would wrap.
-const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 385;
-
 export function LogBar({ date }: { date: string }): ReactElement {
   const inputRef = useRef<TextInput>(null);
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowSize();
   const form = useLogForm(date);
-  const { isExpanded, handleFocus, handleBlur, collapse } = useExpansion();
+  const { isExpanded, handleFocus, handleBlur, collapseLogBar } = useExpansion();
   const { label: kindLabel } = KIND_CHOICES.find(({ value }) => value === form.kind) ?? AUTO_CHOICE;
   const logEntry = useLogEntry();
   useFrequentMealsWatch(isExpanded);
+
+  const isToday = date === useToday();
+  const todayPlaceholder = isExpanded || !isNarrow ? 'What did you eat or do?' : 'Log your day';
 
   function focusInput(): void {
     inputRef.current?.focus();
@@ -39,13 +41,13 @@ export function LogBar({ date }: { date: string }): ReactElement {
   }
 
   function sendEntry(): void {
-    if (form.submitForm()) collapse();
+    if (form.submitForm()) collapseLogBar();
   }
 
   function repeatMeal({ rawText, items }: FrequentMeal): void {
     logEntry({ rawText, items, date, kind: 'food', source: 'manual' });
     form.setText('');
-    collapse();
+    collapseLogBar();
   }
 
   return (
@@ -57,11 +59,7 @@ export function LogBar({ date }: { date: string }): ReactElement {
       <Composer
         ref={inputRef}
         label="What did you eat or do?"
-        placeholder={
-          isExpanded || width / fontScale >= MIN_WIDTH_FOR_FULL_PLACEHOLDER
-            ? 'What did you eat or do?'
-            : 'Log your day'
-        }
+        placeholder={isToday ? todayPlaceholder : 'Add to this day'}
         sendLabel="Send"
         value={form.text}
         error={form.error}

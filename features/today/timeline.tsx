@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { SlideIn } from '@/components/slide-in';
 import { spacing } from '@/constants/theme';
@@ -27,7 +27,7 @@ export function Timeline({ date }: { date: string }): ReactElement {
 
   useEffect(() => {
     if (addedIndex >= 0)
-      void listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.7, animated: true });
+      void listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.4, animated: true });
   }, [addedEntryId, addedIndex]);
 
   const renderItem = useCallback(
@@ -52,7 +52,7 @@ export function Timeline({ date }: { date: string }): ReactElement {
       ListFooterComponent={footer}
       ListHeaderComponentStyle={items.length > 0 && styles.header}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

@@ -1,9 +1,11 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { Chip } from '@/components/chip';
 import { Screen } from '@/components/screen';
+import { spacing } from '@/constants/theme';
 import { SyncBanner } from '@/features/sync/sync-banner';
 import { DayHeader } from '@/features/today/day-header';
 import { DaySwipeArea } from '@/features/today/day-swipe-area';
@@ -18,10 +20,19 @@ import { addDays } from '@/utils/dates';
 type Props = StaticScreenProps<{ date?: string } | undefined>;
 
 export function TodayScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
   const today = useToday();
   const openDay = useOpenDay();
   const date = route.params?.date ?? today;
   useMovedEntryNotice(date);
+
+  // A past day that was left open overnight gives way to the new day.
+  const previousToday = useRef(today);
+  useEffect(() => {
+    if (previousToday.current !== today)
+      navigation.dispatch(CommonActions.setParams({ date: undefined }));
+    previousToday.current = today;
+  }, [navigation, today]);
 
   function moveByDays(dayCount: number): void {
     if (dayCount < 0 || date < today) openDay(addDays(date, dayCount));
@@ -35,6 +46,15 @@ export function TodayScreen({ route }: Props): ReactElement {
         <EstimateLimitNotice />
         <DaySwipeArea onMove={moveByDays}>
           <Timeline key={date} date={date} />
+          {date !== today && (
+            <Chip
+              label="Back to today"
+              variant="filled"
+              compact
+              onPress={() => openDay(today)}
+              style={styles.todayLink}
+            />
+          )}
         </DaySwipeArea>
         <LogBar date={date} />
       </KeyboardAvoidingView>
@@ -42,4 +62,7 @@ export function TodayScreen({ route }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  todayLink: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
+});

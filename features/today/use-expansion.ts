@@ -6,7 +6,7 @@ type Expansion = {
   isExpanded: boolean;
   handleFocus: () => void;
   handleBlur: () => void;
-  collapse: () => void;
+  collapseLogBar: () => void;
 };
 
 // Long enough for the focus to move from one control of the bar to another.
@@ -29,10 +29,10 @@ export function useExpansion(): Expansion {
     setIsExpanded(true);
   }
 
-  function collapse(): void {
+  function collapseLogBar(): void {
     Keyboard.dismiss();
     setIsExpanded(false);
   }
 
-  return { isExpanded, handleFocus, handleBlur, collapse };
+  return { isExpanded, handleFocus, handleBlur, collapseLogBar };
 }

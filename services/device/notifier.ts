@@ -38,7 +38,7 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   if (reminders.length > 0) await createChannel();
   for (const reminder of reminders) {
     await Notifications.scheduleNotificationAsync({
-      content: { title: reminder.title, body: "Whenever you're ready." },
+      content: { title: reminder.title, body: "Whenever you're ready.", sound: true },
       trigger: createTrigger(reminder),
     });
   }
@@ -57,7 +57,11 @@ export function createLocalNotifier(): Notifier {
   let lastReplacement = Promise.resolve();
 
   return {
-    getAccess: async () => (await Notifications.getPermissionsAsync()).status,
+    async getAccess() {
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android 13 reports a denial before it has ever asked.
+      return status === 'denied' && canAskAgain ? 'undetermined' : status;
+    },
 
     async requestAccess() {
       // Android 13 shows the prompt only once a channel exists.

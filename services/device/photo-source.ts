@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import {
@@ -17,8 +17,8 @@ export type PhotoSource = {
   /** The stored photo as an upload part. Rejects if its file is gone. */
   readPhoto: (photoId: string) => Promise<Blob>;
   deletePhoto: (photoId: string) => Promise<void>;
-  /** Removes the copies of photos that were downloaded for display. */
-  clearDownloads: () => Promise<unknown>;
+  /** Removes photos that were downloaded, or picked and then not logged. */
+  clearCaches: () => Promise<unknown>;
 };
 
 // An id is a file name, because the document directory's path changes when iOS updates the app.
@@ -26,8 +26,14 @@ function getPhotoFile(photoId: string): File {
   return new File(Paths.document, photoId);
 }
 
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
 export const devicePhotoSource: PhotoSource = {
-  pickPhoto,
+  // The picker's own copy is full size and, on Android, still has its location.
+  pickPhoto: (origin) => pickPhoto(origin).finally(() => deleteCacheDirectory('ImagePicker')),
   recoverPhoto,
 
   async storePhoto(uri) {
@@ -50,5 +56,9 @@ export const devicePhotoSource: PhotoSource = {
     if (file.exists) file.delete();
   },
 
-  clearDownloads: () => Image.clearDiskCache(),
+  clearCaches() {
+    deleteCacheDirectory('ImagePicker');
+    deleteCacheDirectory('ImageManipulator');
+    return Image.clearDiskCache();
+  },
 };

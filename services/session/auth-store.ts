@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { deleteAccount } from '@/services/api/account';
+import { getErrorCode } from '@/services/api/api-error';
 import { revokeToken } from '@/services/api/auth';
 import type { Services } from '@/services/services';
 import { openSession, type Session } from '@/services/session/session';
@@ -34,8 +35,9 @@ export type AuthState = {
 
 export function createAuthStore(services: Services): StoreApi<AuthState> {
   const { storage, photoSource, notifier, fileSharer } = services;
-  // The server closes the socket as unauthorized before it answers the deletion request.
-  let isDeletingAccount = false;
+  // Set while a deletion has been sent and not refused. A 401 then confirms it: the server closes the
+  // socket before it answers, and the answer itself can be lost.
+  let sessionBeingDeleted: Session | null = null;
 
   return createStore<AuthState>((set, get) => {
     function getSession(): Session | null {
@@ -46,8 +48,8 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
     async function activateSession(credentials: Credentials): Promise<void> {
       function handleUnauthorized(): void {
         const session = getSession();
-        if (session?.token === credentials.token && !isDeletingAccount)
-          void endSession(session, 'expired');
+        if (session?.token !== credentials.token) return;
+        void endSession(session, session === sessionBeingDeleted ? 'deleted' : 'expired');
       }
       try {
         set({
@@ -61,6 +63,13 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       }
     }
 
+    async function deleteQueuedPhotos({ stores }: Session): Promise<void> {
+      const { queue, rejected } = stores.journal.getState();
+      for (const { mutation } of [...queue, ...rejected]) {
+        if (mutation.type === 'createPhotoEntry') await photoSource.deletePhoto(mutation.photoId);
+      }
+    }
+
     async function endSession(session: Session, reason: SignOutReason): Promise<void> {
       const { email } = session.stores.journal.getState().journal.account;
       const isDeleted = reason === 'deleted';
@@ -70,9 +79,10 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       await Promise.all([
         deleteCredentials(services),
         removeUserData(storage, session.userId),
-        photoSource.clearDownloads(),
+        photoSource.clearCaches(),
         notifier.replaceReminders([]),
         fileSharer.deleteSharedFiles(),
+        isDeleted && deleteQueuedPhotos(session),
       ]);
     }
 
@@ -105,13 +115,16 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       async deleteAccount() {
         const session = getSession();
         if (!session) return;
-        isDeletingAccount = true;
-        await deleteAccount(session.api).finally(() => (isDeletingAccount = false));
-        await endSession(session, 'deleted');
-        const { queue, rejected } = session.stores.journal.getState();
-        for (const { mutation } of [...queue, ...rejected]) {
-          if (mutation.type === 'createPhotoEntry') await photoSource.deletePhoto(mutation.photoId);
+        sessionBeingDeleted = session;
+        try {
+          await deleteAccount(session.api);
+        } catch (error) {
+          const mayHaveArrived =
+            getErrorCode(error) === null && session.stores.status.getState().isOnline;
+          if (!mayHaveArrived) sessionBeingDeleted = null;
+          throw error;
         }
+        if (getSession() === session) await endSession(session, 'deleted');
       },
 
       async discardUnreadableData() {

@@ -23,7 +23,7 @@ export async function openSession(
   const stores = await openUserStores(services.storage, user);
   const api = createApiClient(services, { token, onUnauthorized });
   const sync = new SyncLoop(stores, api, services);
-  const stopTriggers = startSyncTriggers(services, { token, stores, sync, onUnauthorized });
+  const stopTriggers = startSyncTriggers(services, { token, api, stores, sync, onUnauthorized });
 
   function close(): Promise<void> {
     stopTriggers();

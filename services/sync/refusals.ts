@@ -4,7 +4,6 @@ import type { Mutation, QueuedMutation } from '@/store/mutations';
 import type { EstimateCounter } from '@/store/status-store';
 import type { UserStores } from '@/store/user-stores';
 
-const DELETE_TYPES: Mutation['type'][] = ['deleteEntry', 'deleteHabit', 'deleteRoutine'];
 const RETRIED_STATUSES = [401, 408, 429];
 
 /**
@@ -37,15 +36,13 @@ function getChargedCounter(journal: Journal, mutation: Mutation): EstimateCounte
 
 /** Takes a refused mutation out of the way of the queue without losing what the user wrote. */
 export function handleRefusal(stores: UserStores, queued: QueuedMutation, code: string): void {
-  const { snapshot, acknowledge, replace, reject, discard } = stores.journal.getState();
+  const { snapshot, replaceMutation, rejectMutation, discardMutation } = stores.journal.getState();
   if (code === 'limit') {
     stores.status.setState({ reachedLimit: getChargedCounter(snapshot, queued.mutation) });
     const mutation = convertToManual(queued.mutation);
-    if (mutation) replace({ id: queued.id, mutation });
-    else discard(queued.id);
-  } else if (code === 'not_found' && DELETE_TYPES.includes(queued.mutation.type)) {
-    acknowledge(queued);
+    if (mutation) replaceMutation({ id: queued.id, mutation });
+    else discardMutation(queued.id);
   } else {
-    reject(queued.id, code);
+    rejectMutation(queued.id, code);
   }
 }

@@ -35,7 +35,7 @@ export class SyncLoop {
   /** Shows `mutation` at once, stores it, and sends it after all earlier ones. */
   enqueue(mutation: Mutation, id = this.services.generateId()): void {
     this.cancelFetchBackoff();
-    this.getState().enqueue({ id, mutation });
+    this.getState().enqueueMutation({ id, mutation });
     void this.run();
   }
 
@@ -53,20 +53,20 @@ export class SyncLoop {
     this.enqueue(mutation, id);
     return () => {
       clearTimeout(timer);
-      if (this.undoTimers.delete(id)) this.getState().discard(id);
+      if (this.undoTimers.delete(id)) this.getState().discardMutation(id);
     };
   }
 
   /** Moves the mutation that keeps failing to `rejected`, so that later ones are sent. */
   setAsideHead(): void {
     const head = this.findHead();
-    if (head) this.getState().reject(head.id, 'set_aside');
+    if (head) this.getState().rejectMutation(head.id, 'set_aside');
     this.stores.status.setState({ failureCount: 0 });
     this.refresh();
   }
 
   discardRejected({ id, mutation }: QueuedMutation): void {
-    this.getState().discard(id);
+    this.getState().discardMutation(id);
     void this.deleteLocalPhoto(mutation);
   }
 
@@ -136,7 +136,7 @@ export class SyncLoop {
       await sendMutation(this.api, this.services.photoSource, head);
       // Once stopped, the stores no longer persist: the next sign-in replays the mutation.
       if (this.isStopped) return;
-      this.getState().acknowledge(head);
+      this.getState().acknowledgeMutation(head);
       void this.deleteLocalPhoto(head.mutation);
     } catch (error) {
       const refusalCode = getRefusalCode(error);
@@ -155,6 +155,7 @@ export class SyncLoop {
     if (mutation.type !== 'createPhotoEntry') return;
     // The stored queue must stop naming the file before the file goes.
     await this.stores.saveChanges();
+    if (this.stores.status.getState().hasStorageError) return;
     await this.services.photoSource.deletePhoto(mutation.photoId);
   }
 

@@ -1,3 +1,4 @@
+import type { ApiClient } from '@/services/api/client';
 import { subscribeToForeground } from '@/services/device/app-state';
 import type { Services } from '@/services/services';
 import { createEventSocket } from '@/services/sync/event-socket';
@@ -6,7 +7,13 @@ import type { SyncLoop } from '@/services/sync/sync-loop';
 import { getDay } from '@/store/journal';
 import type { UserStores } from '@/store/user-stores';
 
-type Options = { token: string; stores: UserStores; sync: SyncLoop; onUnauthorized: () => void };
+type Options = {
+  token: string;
+  api: ApiClient;
+  stores: UserStores;
+  sync: SyncLoop;
+  onUnauthorized: () => void;
+};
 
 const PENDING_POLL_INTERVAL_MS = 3000;
 
@@ -16,10 +23,11 @@ const REFRESH_REUSE_MS = 2000;
 /** Connects `sync` to everything that can make a snapshot stale. Returns the function that disconnects it. */
 export function startSyncTriggers(
   services: Services,
-  { token, stores, sync, onUnauthorized }: Options,
+  { token, api, stores, sync, onUnauthorized }: Options,
 ): () => void {
   const { clock, connectivity } = services;
   let refreshedAtMs: number | null = null;
+  let isStopped = false;
 
   const events = createEventSocket(services, token, {
     onReady() {
@@ -66,14 +74,26 @@ export function startSyncTriggers(
     resumeSync();
   }
 
+  function handleForeground(): void {
+    if (stores.status.getState().isOnline) return resumeSync();
+    // iOS reports no network change that happens in the background, so "offline" may be outdated.
+    api
+      .request((http) => http.GET('/healthz'))
+      .then(
+        () => !isStopped && handleConnectivity(true),
+        () => undefined,
+      );
+  }
+
   const pollTimer = setInterval(() => sync.markStale(hasPendingEntry), PENDING_POLL_INTERVAL_MS);
   const subscriptions = [
     connectivity.subscribe(handleConnectivity),
-    subscribeToForeground(resumeSync),
+    subscribeToForeground(handleForeground),
     sync.watch({ type: 'account' }),
   ];
 
   return () => {
+    isStopped = true;
     clearInterval(pollTimer);
     subscriptions.forEach((unsubscribe) => unsubscribe());
     events.disconnect();

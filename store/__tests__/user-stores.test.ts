@@ -1,3 +1,4 @@
+import { getDay } from '@/store/journal';
 import type { QueuedMutation } from '@/store/mutations';
 import { openUserStores } from '@/store/user-stores';
 import { buildAccount, TODAY } from '@/test/factories';
@@ -14,7 +15,7 @@ const WATER: QueuedMutation = {
 async function createStorageWithQueuedWater() {
   const storage = createFakeStorage();
   const stores = await openUserStores(storage, ACCOUNT);
-  stores.journal.getState().enqueue(WATER);
+  stores.journal.getState().enqueueMutation(WATER);
   await jest.advanceTimersByTimeAsync(0);
   return storage;
 }
@@ -58,11 +59,27 @@ test.each([
 test('a write that failed on a full phone is made once there is room', async () => {
   const storage = Object.assign(createFakeStorage(), { isFull: true });
   const stores = await openUserStores(storage, ACCOUNT);
-  stores.journal.getState().enqueue(WATER);
+  stores.journal.getState().enqueueMutation(WATER);
   await stores.saveChanges();
 
   storage.isFull = false;
   await stores.saveChanges();
 
   expect(storage.values.get(QUEUE_KEY)).toContain('addWater');
+});
+
+test('a crash between two writes never leaves a mutation counted twice', async () => {
+  const storage = await createStorageWithQueuedWater();
+  const stores = await openUserStores(storage, ACCOUNT);
+  const { setItem } = storage;
+  storage.setItem = async (key, value) => {
+    await setItem(key, value);
+    storage.isFull = true;
+  };
+  stores.journal.getState().acknowledgeMutation(WATER);
+  await stores.saveChanges();
+
+  const { journal } = (await openUserStores(storage, ACCOUNT)).journal.getState();
+
+  expect(getDay(journal, TODAY).metrics.waterMl).toBeLessThanOrEqual(250);
 });

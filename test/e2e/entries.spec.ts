@@ -13,7 +13,7 @@ test('3. Free limit', async ({ page }) => {
 
   await expect(getEntryCard(page, 'leftover dal')).toContainText('Saved without an estimate');
   await expect(
-    page.getByText("That's today's 15 text estimates. They're back at midnight."),
+    page.getByText("You've used today's 15 text estimates. More at midnight."),
   ).toBeVisible();
   const { entries } = await account.callApi('GET', `/days/${getToday()}`);
   expect(entries).toMatchObject([{ source: 'manual', kcal: 0 }]);

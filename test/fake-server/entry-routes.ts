@@ -18,7 +18,7 @@ export const entryRoutes: FakeRoutes = {
       .sort((first, second) => first.time.localeCompare(second.time)),
     metrics: getMetrics(user, date),
     habitChecks: user.habitChecks.filter((check) => check.date === date),
-    movedEntries: user.movedEntries[date] ?? [],
+    movedEntries: [],
   }),
 
   'POST /entries': ({ user, body: { kind = 'auto', ...fields } }) => {

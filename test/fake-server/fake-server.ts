@@ -24,8 +24,7 @@ async function readBody(request: Request) {
 /** An in-memory server that estimates every entry as eggs and toast, and counts usage per day. */
 export class FakeServer {
   readonly users: FakeUser[] = [];
-  /** Each request received, as in `GET /days/2027-01-12`. */
-  readonly requests: string[] = [];
+
   private readonly usersByToken = new Map<string, FakeUser>();
   private readonly idempotencyKeys = new Set<string>();
   readonly sockets = new Set<any>();
@@ -65,6 +64,7 @@ export class FakeServer {
       user.password = body.newPassword;
     },
     'POST /auth/logout': () => undefined,
+    'GET /healthz': () => undefined,
     'GET /account': ({ user }) => user.account,
     'PATCH /account': ({ user, body }) => Object.assign(user.account, body),
     'DELETE /account': ({ user }) => {
@@ -86,7 +86,7 @@ export class FakeServer {
       account: buildAccount(account),
       password: PASSWORD,
       entries: [],
-      movedEntries: {},
+
       metrics: {},
       habits: [],
       habitChecks: [],
@@ -153,7 +153,7 @@ export class FakeServer {
   private async handleRequest(request: Request) {
     const url = new URL(request.url);
     const requestLine = `${request.method} ${url.pathname}`;
-    this.requests.push(requestLine);
+
     const body = await readBody(request);
 
     const user = this.usersByToken.get(

@@ -1,7 +1,6 @@
 import type {
   Account,
   ChatMessage,
-  Day,
   Entry,
   Habit,
   HabitCheck,
@@ -15,7 +14,7 @@ export type FakeUser = {
   account: Account;
   password: string;
   entries: Entry[];
-  movedEntries: Record<string, Day['movedEntries']>;
+
   metrics: Record<string, Metrics>;
   habits: Habit[];
   habitChecks: HabitCheck[];
@@ -46,7 +45,8 @@ export function getRow<Row extends { id: string }>(rows: Row[], id: string) {
 }
 
 export function deleteRow(rows: { id: string }[], id: string) {
-  rows.splice(rows.indexOf(getRow(rows, id)), 1);
+  const index = rows.findIndex((row) => row.id === id);
+  if (index >= 0) rows.splice(index, 1);
 }
 
 export function getMetrics(user: FakeUser, date: string) {

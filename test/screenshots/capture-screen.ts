@@ -6,9 +6,6 @@ const ANIMATION_WAIT_MS = 600;
 // These rules are about web pages and keyboards, which a phone screen does not have.
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'meta-viewport', 'aria-hidden-focus'];
 
-// react-native-web removes the role of a modal that another one covers.
-const COVERED_MODAL = '[aria-modal]:not([role])';
-
 /** Saves screenshots/WIDTH-THEME/NAME.png, and fails on any contrast or label fault in it. */
 export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_WAIT_MS);
@@ -17,7 +14,7 @@ export async function captureScreen(page: Page, name: string) {
 
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .exclude(COVERED_MODAL)
+
     .withTags(['wcag2a', 'wcag2aa'])
     .disableRules(WEB_ONLY_RULES)
     .analyze();

@@ -87,7 +87,7 @@ test('Suggestions and the daily limit', async ({ page }) => {
   );
   await openSignedIn(page, account);
   await logText(page, 'leftover dal with rice');
-  await expect(page.getByText("That's today's 15")).toBeVisible();
+  await expect(page.getByText("You've used today's 15")).toBeVisible();
   await page.getByRole('textbox').fill('por');
   await captureScreen(page, 'today-limit-suggestions');
 });

@@ -72,7 +72,7 @@ test('Reading', async ({ page }) => {
   await captureScreen(page, 'reading');
 
   await getButton(page, 'Regenerate').click();
-  await page.getByText("That's today's 2 readings").waitFor();
+  await page.getByText("You've used today's 2 readings").waitFor();
   await getButton(page, 'Report this reading').click();
   await captureScreen(page, 'reading-report');
 

@@ -1,5 +1,5 @@
 import { EGGS } from '@/test/factories';
-import { scaleItem, scaleQuantity } from '@/utils/item-scaling';
+import { getQuantityFactor, scaleItem, scaleQuantity } from '@/utils/item-scaling';
 
 test('halving an item halves every number', () => {
   expect(scaleItem(EGGS, 0.5)).toMatchObject({
@@ -22,4 +22,15 @@ test.each([
   ['', ''],
 ])('"%s" doubles to "%s"', (quantity, expected) => {
   expect(scaleQuantity(quantity, 2)).toBe(expected);
+});
+
+test.each([
+  ['1 wrap', '2 Wraps ', 2],
+  ['2 slices', '1 slice', 0.5],
+  ['1 glass', '1/2 glass', 0.5],
+  ['1 cup', '2 bowls', null],
+  ['1 cup', '200', null],
+  ['a handful', '2 handfuls', null],
+])('from "%s" to "%s" is a factor of %s', (previousQuantity, quantity, expected) => {
+  expect(getQuantityFactor(previousQuantity, quantity)).toBe(expected);
 });

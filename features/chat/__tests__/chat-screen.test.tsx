@@ -76,7 +76,7 @@ test('offline, chat is disabled with a notice', async () => {
 test('at the limit chat says when messages are back', async () => {
   await renderChat((user) => (user.account.usage.chats = 10));
 
-  expect(screen.getByText(/today's 10 chat messages. They're back at midnight/)).toBeOnTheScreen();
+  expect(screen.getByText(/today's 10 chat messages. More at midnight/)).toBeOnTheScreen();
 });
 
 test('a reply can be reported', async () => {

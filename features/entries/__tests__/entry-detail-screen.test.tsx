@@ -111,3 +111,18 @@ test('Log again copies the meal for no credit', async () => {
   expect(user.entries[1]).toMatchObject({ date: TODAY, rawText: 'two eggs and toast', kcal: 224 });
   expect(user.account.usage.parses).toBe(0);
 });
+
+test('estimated burned kcal follow a corrected distance', async () => {
+  await renderEntryDetail({
+    kind: 'activity',
+    rawText: 'ran',
+    items: [],
+    distanceKm: 5,
+    kcalBurned: 350,
+  });
+  await pressControl(/^Distance/);
+
+  await typeText('Distance (km)', '10');
+
+  expect(screen.getByLabelText('Burned (kcal)')).toHaveDisplayValue('700');
+});

@@ -82,3 +82,13 @@ test('an item can be removed', async () => {
 
   expect(entry.items).toEqual([EGGS]);
 });
+
+test('a new count of the same unit rescales the item', async () => {
+  const { entry } = await renderEntryDetail({ items: [EGGS] });
+  await pressControl(/^Egg/);
+
+  await typeText('Quantity', '3 large');
+  await saveSheetAndEntry();
+
+  expect(entry.items).toMatchObject([{ grams: 150, kcal: 216 }]);
+});

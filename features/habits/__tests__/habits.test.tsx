@@ -134,3 +134,14 @@ test('tapping a reminder opens Today', async () => {
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
+
+test("renaming a habit keeps another phone's change to its time", async () => {
+  const { user } = await renderWithHabit();
+  await openHabitSheet();
+  user.habits[0]!.time = '21:00';
+
+  await typeText('Name', 'Yoga');
+  await pressControl('Save');
+
+  expect(user.habits).toMatchObject([{ name: 'Yoga', time: '21:00' }]);
+});

@@ -99,9 +99,9 @@ test('typed sleep wins over imported sleep', async () => {
   expect(getShownDay().metrics.sleepMin).toBe(400);
 });
 
-test("the health store's 4,500 steps replace the phone's 4,000", async () => {
+test.each([4000, 5000])("the health store's 4,500 steps replace the phone's %d", async (steps) => {
   const { healthStore, importRecords, getShownDay, sync } = await launchOffline();
-  sync.enqueue({ type: 'setSteps', date: TODAY, steps: 4000 });
+  sync.enqueue({ type: 'setSteps', date: TODAY, steps });
   healthStore.countSteps.mockResolvedValue(4500);
 
   await importRecords();

@@ -58,5 +58,5 @@ test('a period seen before opens after an offline restart', async () => {
 
   await pressControl('History', 'tab');
 
-  expect(screen.getByText('1 day logged')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/12 January: 224 kcal/)).toBeOnTheScreen();
 });

@@ -64,7 +64,7 @@ test('at the photo limit the photo is saved as manual, with the banner', async (
   await pressControl('Save photo');
 
   expect(phone.user.entries).toMatchObject([{ source: 'manual', hasPhoto: true, kcal: 0 }]);
-  expect(screen.getByText(/today's 3 photo estimates. They're back at midnight/)).toBeOnTheScreen();
+  expect(screen.getByText(/today's 3 photo estimates. More at midnight/)).toBeOnTheScreen();
 });
 
 test.each([

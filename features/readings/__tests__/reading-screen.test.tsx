@@ -62,9 +62,7 @@ test('at the limit the screen says when readings are back', async () => {
 
   await pressControl(/Day reading/);
 
-  expect(
-    screen.getByText("That's today's 2 readings. They're back at midnight."),
-  ).toBeOnTheScreen();
+  expect(screen.getByText("You've used today's 2 readings. More at midnight.")).toBeOnTheScreen();
 });
 
 test('offline, a new reading waits for a connection', async () => {

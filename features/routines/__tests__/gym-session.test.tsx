@@ -98,3 +98,15 @@ test('a session finished the next morning lasts until its last set', async () =>
 
   expect(user.entries).toMatchObject([{ date: '2027-01-12', durationMin: 45 }]);
 });
+
+test('a night between two sets is not part of the workout', async () => {
+  const { services, user } = await startSession();
+  services.clock.setInstant('2027-01-12T08:30:00+01:00');
+  await pressControl('Bench, set 1, done', 'checkbox');
+
+  services.clock.setInstant('2027-01-13T07:00:00+01:00');
+  await pressControl('Bench, set 2, done', 'checkbox');
+  await pressControl('Finish');
+
+  expect(user.entries).toMatchObject([{ durationMin: 20 }]);
+});

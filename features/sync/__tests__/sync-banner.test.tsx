@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createSignedInPhone } from '@/test/fake-phone';
 import { entryRoutes } from '@/test/fake-server/entry-routes';
 import { FakeHttpError } from '@/test/fake-server/fake-user';
-import { advanceTime, pressControl, renderApp, typeText } from '@/test/render-app';
+import { advanceTime, pressControl, renderApp, setAppState, typeText } from '@/test/render-app';
 
 const FIELD_LABEL = 'What did you eat or do?';
 
@@ -58,4 +58,28 @@ test('a full phone shows a message', async () => {
   await pressControl('Send');
 
   expect(screen.getByText(/This phone has no room to save/)).toBeOnTheScreen();
+});
+
+test('a second failing change can be set aside while the first still waits', async () => {
+  await sendToFailingServer(new FakeHttpError(500, 'internal'));
+  await pressControl('Details');
+  await pressControl('Set this change aside');
+
+  await typeText(FIELD_LABEL, 'an apple');
+  await pressControl('Send');
+  await advanceTime(5000);
+
+  expect(screen.getByRole('button', { name: 'Details' })).toBeOnTheScreen();
+});
+
+test('a reconnection that the phone did not report is noticed on foreground', async () => {
+  const phone = await createSignedInPhone();
+  phone.network.setOnline(false);
+  await renderApp(phone);
+  phone.network.listeners.clear();
+  phone.network.setOnline(true);
+
+  await setAppState('active');
+
+  expect(screen.queryByText(/You're offline/)).toBeNull();
 });

@@ -72,7 +72,7 @@ test('offline, a day that was never loaded shows a notice', async () => {
 
   await pressControl('Previous day');
 
-  expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
+  expect(screen.getByText('Not loaded yet')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Day totals')).toBeNull();
 });
 
@@ -92,4 +92,14 @@ test('resuming the next morning shows the new day', async () => {
   await setAppState('active');
 
   expect(screen.getByText(/Wednesday,? 13 January/)).toBeOnTheScreen();
+});
+
+test('a past day that was left open overnight gives way to the new day', async () => {
+  const { services } = await renderToday();
+  await pressControl('Previous day');
+
+  services.clock.setInstant('2027-01-13T07:00:00+01:00');
+  await setAppState('active');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });

@@ -67,3 +67,17 @@ test('deleting the account leaves nothing in storage', async () => {
 
   expect([...phone.services.storage.values]).toEqual([]);
 });
+
+test('a deletion whose response was lost still clears the phone', async () => {
+  const phone = await createSignedInPhone();
+  const { authStore, getSession } = await launchHeadless(phone);
+  getSession().stores.logDraft.setState({ text: 'half a sandw' });
+  await jest.advanceTimersByTimeAsync(10);
+  phone.network.faults.push('lostResponse');
+  await expect(authStore.getState().deleteAccount()).rejects.toThrow();
+
+  getSession().sync.refresh();
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect([...phone.services.storage.values]).toEqual([]);
+});

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton } from './pages';
 
-export const PLATE_PATH = 'test/e2e/support/plate.jpg';
+const PLATE_PATH = 'test/e2e/support/plate.jpg';
 
 type ChosenFile = string | { name: string; mimeType: string; buffer: Buffer };
 

@@ -4,13 +4,7 @@ import { once } from 'node:events';
 import { mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 
-import { API_PORT, API_URL, DATABASE_NAME, PREVIEW_PORT, SERVER_LOG_PATH } from './addresses';
-
-function getDatabaseUrl() {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost:5432');
-  url.pathname = DATABASE_NAME;
-  return url.href;
-}
+import { API_PORT, API_URL, DATABASE_URL, PREVIEW_PORT, SERVER_LOG_PATH } from './addresses';
 
 function waitForUrl(url: string) {
   return expect(
@@ -26,7 +20,7 @@ export default async function startServers() {
   const env = {
     ...process.env,
     PORT: String(API_PORT),
-    DATABASE_URL: getDatabaseUrl(),
+    DATABASE_URL,
     LLM_BASE_URL: undefined,
     LLM_MODEL: undefined,
   };
