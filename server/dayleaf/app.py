@@ -17,6 +17,7 @@ from dayleaf.days.router import router as days_router
 from dayleaf.dependencies import AppContext, Session
 from dayleaf.entries.router import router as entries_router
 from dayleaf.error_handlers import add_error_handlers
+from dayleaf.estimates.foods.catalog import load_catalog
 from dayleaf.events.hub import open_event_hub
 from dayleaf.events.router import router as events_router
 from dayleaf.events.router import webhooks
@@ -62,6 +63,8 @@ ROUTERS = (
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def open_context(app: FastAPI) -> AsyncIterator[None]:
+        # Manual entries need it to detect their kind, and loading it would stall a request.
+        load_catalog()
         async with open_storage(settings) as storage, open_event_hub(storage.broker) as event_hub:
             rate_limiter = RateLimiter(settings, storage.broker)
             app.state.context = AppContext(settings, services, storage, event_hub, rate_limiter)
@@ -103,6 +106,8 @@ async def serve_app(app: FastAPI, settings: Settings) -> None:
         host=settings.host,
         port=settings.port,
         log_config=None,
+        # A phone's HTTP stack would keep responses on disk, where they outlive sign-out.
+        headers=[("Cache-Control", "no-store")],
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         # A compression context per socket costs more memory than the short events save.
         ws_per_message_deflate=False,

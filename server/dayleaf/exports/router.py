@@ -19,8 +19,5 @@ async def export_csv(user: CurrentUser, context: Context, now: Now) -> Streaming
     return StreamingResponse(
         stream_csv(context.storage.session_factory, user.id),
         media_type="text/csv",
-        headers={
-            "Content-Disposition": 'attachment; filename="dayleaf.csv"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="dayleaf.csv"'},
     )

@@ -54,5 +54,4 @@ async def get_entry_photo(
     entry_id: PathId, session: Session, user: CurrentUser, context: Context
 ) -> Response:
     jpeg = await service.read_entry_photo(session, context.storage.photo_store, user, entry_id)
-    headers = {"Cache-Control": "private, max-age=86400", "Vary": "Authorization"}
-    return Response(jpeg, media_type="image/jpeg", headers=headers)
+    return Response(jpeg, media_type="image/jpeg")

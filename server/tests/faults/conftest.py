@@ -15,7 +15,7 @@ from tests.support.model_server import run_model_server
 from tests.support.waiting import TIMEOUT_SECONDS
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="package")
 def inbox():
     inbox = Inbox()
     [inbox.port] = find_free_ports(1)
@@ -27,13 +27,13 @@ def inbox():
     controller.stop()
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="package")
 def shared_model_server():
     with run_model_server() as server:
         yield server
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="package")
 def shared_deployment(shared_model_server, inbox):
     # The timeout is longer than a test, so that a suspended model call cannot end by itself.
     with run_deployment(

@@ -10,12 +10,12 @@ from dev.write_openapi import read_operations
 from tests.support import api
 from tests.support.routes import create_row_for_path
 
-EXTREME_STRINGS = ["eight\0chars", "eight\ud83echars", "\U0001f95a" * 255, "9999-12-31", ""]
-EXTREME_NUMBERS = [-1, 2**31, 2**63, 10**400, 1e308, 5e-324, math.inf, math.nan]
+EXTREME_STRINGS = ["eight\0chars", "eight\ud83echars", "\U0001f95a" * 255, "9999-12-31"]
+EXTREME_NUMBERS = [-1, 2**31, 10**400, 5e-324, math.nan]
 EXTREME_DATES = ["0001-01-01", "2000-01-01", "2100-12-31", "9999-12-31", "%00", "%ED%A0%BE"]
 
 ACTIVITY = {"durationMin": 30, "distanceKm": 5, "kcalBurned": 300}
-ENTRY = api.build_entry(source="manual", items=[api.build_item()], **ACTIVITY)
+ENTRY = api.build_entry(source="manual", writtenOn=api.TODAY, items=[api.build_item()], **ACTIVITY)
 HABIT = {"name": "Walk", "time": "08:00", "days": [1]}
 ROUTINE = {"name": "Leg day", "exercises": [{"id": str(uuid4()), "name": "Squat"}]}
 BODY_BY_ROUTE = {

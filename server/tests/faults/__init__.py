@@ -1,0 +1,1 @@
+"""A package, so that its processes stop when its last test ends."""
