@@ -38,6 +38,10 @@ MacroGrams = Annotated[float, Field(ge=0, le=MAX_ITEM_KCAL / KCAL_PER_GRAM_OF_CA
 DurationMin = Annotated[int, Field(ge=0, le=MAX_DURATION_MIN)]
 DistanceKm = Annotated[float, Field(ge=0, le=MAX_DISTANCE_KM), round_to(3)]
 KcalBurned = Annotated[int, Field(ge=0, le=MAX_KCAL_BURNED)]
+WrittenOn = Annotated[
+    Omittable[LocalDate],
+    Field(description='The date of writing, which "yesterday" counts from. Defaults to date.'),
+]
 
 
 class EntryItem(Schema):
@@ -96,6 +100,7 @@ class EntryCreate(EntryNumbers):
     kind: Literal["auto", "food", "activity", "leisure"] = "auto"
     date: LocalDate
     time: LocalTime
+    written_on: WrittenOn = None
     source: Literal["text", "manual"] = "text"
 
     @model_validator(mode="after")

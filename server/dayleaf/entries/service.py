@@ -10,11 +10,15 @@ from dayleaf.entries.numbers import ACTIVITY_FIELDS, apply_numbers, infer_kind
 from dayleaf.entries.schemas import EntryCreate, EntryUpdate
 from dayleaf.errors import InvalidRequestError
 from dayleaf.estimates.estimator import EntryKind
+from dayleaf.estimates.foods.catalog import load_catalog
+from dayleaf.estimates.kind_detection import detect_kind
+from dayleaf.estimates.time_words import resolve_entry_time, strip_time_words
 from dayleaf.events.schemas import Topic
 from dayleaf.events.service import publish_change
 from dayleaf.jobs.service import cancel_job, create_job
 from dayleaf.meals.key import compute_meal_key
 from dayleaf.photos.store import PhotoStore
+from dayleaf.schemas import MAX_DATE, MIN_DATE
 
 
 def add_entry(
@@ -56,13 +60,44 @@ def record_entry_change(session: AsyncSession, entry: Entry, now: dt.datetime) -
         publish_change(session, entry.user_id, Topic.ROUTINES)
 
 
-def move_entry(session: AsyncSession, entry: Entry, date: dt.date, time: dt.time) -> None:
+def _move_entry(session: AsyncSession, entry: Entry, date: dt.date, time: dt.time) -> None:
     """Set the date and time for good: time words no longer move the entry."""
     if date != entry.date:
         publish_change(session, entry.user_id, Topic.ENTRIES, entry.date)
     entry.date, entry.time = date, time
     entry.follows_time_words = False
     entry.moved_from_date = None
+
+
+def apply_time_words(
+    session: AsyncSession, user: User, entry: Entry, written_on: dt.date | None = None
+) -> None:
+    """Move `entry` to the time that its text names."""
+    if written_on is None and entry.date == user.convert_to_local_time(entry.created_at).date():
+        written_on = entry.date
+    entry_at = dt.datetime.combine(entry.date, entry.time)
+    resolved_at = resolve_entry_time(entry.raw_text, entry_at, written_on)
+    if not MIN_DATE <= resolved_at.date() <= MAX_DATE:
+        resolved_at = entry_at
+
+    _move_entry(session, entry, resolved_at.date(), resolved_at.time())
+    if entry.date != entry_at.date():
+        entry.moved_from_date = entry_at.date()
+
+
+def enable_time_words(
+    session: AsyncSession, user: User, entry: Entry, written_on: dt.date | None
+) -> None:
+    """Let time words move a new entry, normally when its estimate finishes.
+
+    A manual entry gets no estimate, and `written_on` is not stored, so those cases move at once.
+    """
+    if entry.source is EntrySource.MANUAL or written_on not in (None, entry.date):
+        apply_time_words(session, user, entry, written_on)
+        if entry.moved_from_date:
+            publish_change(session, user.id, Topic.ENTRIES, entry.date)
+    else:
+        entry.follows_time_words = True
 
 
 async def create_entry(
@@ -85,9 +120,11 @@ async def create_entry(
         apply_numbers(entry, entry.kind, body)
     else:
         entry.detects_kind = body.kind == "auto"
-        entry.follows_time_words = True
+        enable_time_words(session, user, entry, body.written_on)
     if entry.source is EntrySource.TEXT:
         await create_job(session, user, entry, now, reuses_meal=True)
+    elif entry.detects_kind:
+        entry.kind = detect_kind(strip_time_words(entry.raw_text), load_catalog())
     await session.flush()
     return entry
 
@@ -100,7 +137,7 @@ async def update_entry(
     if body.raw_text is not None:
         _set_text(entry, body.raw_text)
     if body.date is not None or body.time is not None:
-        move_entry(session, entry, body.date or entry.date, body.time or entry.time)
+        _move_entry(session, entry, body.date or entry.date, body.time or entry.time)
     if body.confirmed is not None and entry.source is EntrySource.PHOTO:
         entry.confirmed = body.confirmed
 

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 
 from dayleaf.estimates.foods.numbers import SMALL_NUMBERS
 
@@ -21,18 +21,21 @@ _NIGHT_END_HOUR = 5
 # After midnight, a time further ahead than this, such as "for dinner", is on the previous date.
 _MAX_LEAD_TIME = timedelta(hours=6)
 _NIGHT = _DayPart(time(21), 18, _NIGHT_END_HOUR)
+_BREAKFAST = _DayPart(time(8), 5, 11)
 _DINNER = _DayPart(time(19), 17, 23)
 _DAY_PARTS = {
     "morning": _DayPart(time(8), 4, 12),
     "afternoon": _DayPart(time(15), 12, 18),
     "evening": _DayPart(time(19), 17, 24),
     "night": _NIGHT,
-    "breakfast": _DayPart(time(8), 5, 11),
+    "breakfast": _BREAKFAST,
+    "brekkie": _BREAKFAST,
     "brunch": _DayPart(time(11), 10, 14),
     "lunch": _DayPart(time(12, 30), 11, 15),
     "dinner": _DINNER,
     "supper": _DINNER,
 }
+_DAY_FIELDS = {"one_day", "two_days", "weekday"}
 _MEAL_OFFSETS = {"before": timedelta(hours=-1), "after": timedelta(hours=1)}
 _TIME_UNITS = {
     "minute": timedelta(minutes=1),
@@ -47,7 +50,7 @@ _WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday",
 _COUNT_WORD = "|".join(word for word, value in SMALL_NUMBERS.items() if 1 <= value <= 12)
 
 _WEEKDAY = "|".join(_WEEKDAYS)
-_MEAL = "breakfast|brunch|lunch|dinner|supper"
+_MEAL = "breakfast|brekkie|brunch|lunch|dinner|supper"
 _PART = "morning|afternoon|evening|night"
 _PART_SUFFIX = rf"(?:\s+(?P<part>{_PART}))"
 _AT = r"(?:(?:at\s+)?around\s+|at\s+about\s+|at\s+|@\s*)"
@@ -86,7 +89,8 @@ _PATTERNS = [
         rf"{_AT}?{_HOUR_12}\s*o['\u2019]?\s?clock",
         rf"{_AT}{_HOUR_24}[:.]{_MINUTE}(?:ish)?{_NOT_A_RATE}",
         rf"^\s*(?P<hour>2[0-3]|[01]\d):{_MINUTE}{_NOT_A_RATE}",
-        rf"(?!around){_AT}{_HOUR_24}(?:ish)?{_CLAUSE_END}",
+        rf"{_AT}{_HOUR_24}ish{_CLAUSE_END}",
+        rf"(?!around){_AT}{_HOUR_24}{_CLAUSE_END}",
         rf"^\s*at\s+{_HOUR_24}{_NOT_A_RATE}(?=\s+(?!guys|eleven))",
     )
 ]
@@ -103,15 +107,19 @@ _PART_HINT = re.compile(
 _SEPARATORS = " \t\n,;:-\u2013\u2014"
 
 
-def resolve_entry_time(text: str, written_at: datetime, *, is_today: bool) -> datetime:
-    """Return the naive local time that `text` refers to, or `written_at` if it names none.
+def resolve_entry_time(text: str, entry_at: datetime, written_on: date | None) -> datetime:
+    """Return the naive local time that `text` refers to, or `entry_at` if it names none.
 
-    `is_today` is false if the user chose the date of `written_at` by opening another day.
+    `written_on`, if known, is the date that "yesterday" counts from. It differs from the date of
+    `entry_at` when the user has opened another day.
     """
     fields = _read_fields(text)
-    resolved_at = _resolve_fields(fields, written_at)
-    is_after_midnight = is_today and written_at.hour < _NIGHT_END_HOUR
-    if is_after_midnight and "weekday" not in fields and resolved_at - written_at > _MAX_LEAD_TIME:
+    if written_on and (_DAY_FIELDS & fields.keys() or fields.get("unit") in ("day", "week")):
+        entry_at = datetime.combine(written_on, entry_at.time())
+    resolved_at = _resolve_fields(fields, entry_at)
+
+    is_after_midnight = written_on == entry_at.date() and entry_at.hour < _NIGHT_END_HOUR
+    if is_after_midnight and "weekday" not in fields and resolved_at - entry_at > _MAX_LEAD_TIME:
         return resolved_at - timedelta(days=1)
     return resolved_at
 

@@ -6,16 +6,15 @@ from dataclasses import dataclass
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dayleaf.accounts.models import User
-from dayleaf.entries.models import Entry, EntryStatus
+from dayleaf.entries.models import EntryStatus
 from dayleaf.entries.numbers import apply_numbers
 from dayleaf.entries.schemas import EntryItem, EntryNumbers
-from dayleaf.entries.service import move_entry, record_entry_change
+from dayleaf.entries.service import apply_time_words, record_entry_change
 from dayleaf.estimates.estimator import EntryKind, Estimate, EstimatedItem, EstimateError
 from dayleaf.estimates.nutrition import Nutrition
-from dayleaf.estimates.time_words import resolve_entry_time
 from dayleaf.estimates.validation import validate_estimate
 from dayleaf.jobs.models import EstimateJob
-from dayleaf.schemas import MAX_DATE, MAX_NAME_LENGTH, MIN_DATE
+from dayleaf.schemas import MAX_NAME_LENGTH
 from dayleaf.usage.service import refund_credit
 
 
@@ -54,7 +53,7 @@ async def finish_job(
         apply_numbers(entry, result.kind, result.numbers)
         entry.status = EntryStatus.PARSED
     if entry.follows_time_words:
-        await _apply_time_words(session, entry)
+        apply_time_words(session, await session.get_one(User, entry.user_id), entry)
     record_entry_change(session, entry, now)
     await session.delete(job)
 
@@ -71,15 +70,3 @@ def _convert_item(item: EstimatedItem) -> EntryItem:
         fat_g=nutrition.fat_g,
         estimated=item.nutrition is not None,
     )
-
-
-async def _apply_time_words(session: AsyncSession, entry: Entry) -> None:
-    user = await session.get_one(User, entry.user_id)
-    is_today = entry.date == user.convert_to_local_time(entry.created_at).date()
-    written_at = dt.datetime.combine(entry.date, entry.time)
-    resolved_at = resolve_entry_time(entry.raw_text, written_at, is_today=is_today)
-    if not MIN_DATE <= resolved_at.date() <= MAX_DATE:
-        resolved_at = written_at
-    move_entry(session, entry, resolved_at.date(), resolved_at.time())
-    if entry.date != written_at.date():
-        entry.moved_from_date = written_at.date()

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import UploadFile
 
-from dayleaf.entries.schemas import NoteText
+from dayleaf.entries.schemas import NoteText, WrittenOn
 from dayleaf.schemas import LocalDate, LocalTime, Omittable, Schema
 
 
@@ -13,4 +13,5 @@ class PhotoEntryCreate(Schema):
     note: Omittable[NoteText] = None
     date: LocalDate
     time: LocalTime
+    written_on: WrittenOn = None
     source: Literal["photo", "manual"] = "photo"

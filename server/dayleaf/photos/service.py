@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dayleaf.accounts.models import User
 from dayleaf.database import find_owned_row, get_owned_row
 from dayleaf.entries.models import Entry, EntrySource
-from dayleaf.entries.service import add_entry
+from dayleaf.entries.service import add_entry, enable_time_words
 from dayleaf.errors import NotFoundError
 from dayleaf.estimates.estimator import EntryKind
 from dayleaf.jobs.service import create_job
@@ -39,7 +39,7 @@ async def create_photo_entry(
         now=now,
     )
     entry.has_photo = True
-    entry.follows_time_words = True
+    enable_time_words(session, user, entry, form.written_on)
     if entry.source is EntrySource.PHOTO:
         entry.confirmed = False
         await create_job(session, user, entry, now, reuses_meal=False)

@@ -90,3 +90,11 @@ async def test_invalid_input_is_refused_with_its_field_and_bound(client, fields,
 
     assert read_validation_message(response).startswith(expected_message)
     assert (await get_day(client))["entries"] == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_kind"),
+    [("ran 5 km this morning", "activity"), ("read for an hour", "leisure"), ("zorblax", "food")],
+)
+async def test_the_kind_of_a_manual_entry_is_detected(client, text, expected_kind):
+    assert (await create_entry(client, rawText=text, source="manual"))["kind"] == expected_kind

@@ -185,4 +185,4 @@ def test_any_text_gives_a_valid_estimate_or_an_estimate_error(estimator, text, k
 def test_any_text_resolves_to_the_written_date_or_an_earlier_one(text):
     written_at = datetime.fromisoformat("2027-01-12 00:00")
 
-    assert resolve_entry_time(text, written_at, is_today=True) < written_at + timedelta(days=1)
+    assert resolve_entry_time(text, written_at, written_at.date()) < written_at + timedelta(days=1)

@@ -7,7 +7,7 @@ from dayleaf.estimates.time_words import resolve_entry_time, strip_time_words
 
 def resolve_on_tuesday(text, written_time="21:40"):
     written_at = datetime.fromisoformat(f"2027-01-12 {written_time}")
-    return resolve_entry_time(text, written_at, is_today=True).strftime("%d %H:%M")
+    return resolve_entry_time(text, written_at, written_at.date()).strftime("%d %H:%M")
 
 
 @pytest.mark.parametrize(
@@ -16,6 +16,7 @@ def resolve_on_tuesday(text, written_time="21:40"):
         ("ran 5 km this afternoon", "12 15:00"),
         ("Porridge THIS MORNING", "12 08:00"),
         ("soup for lunch", "12 12:30"),
+        ("eggs for brekkie", "12 08:00"),
         ("Breakfast: eggs", "12 08:00"),
         ("lunch was a wrap", "12 12:30"),
         ("walk after lunch", "12 13:30"),
@@ -157,3 +158,7 @@ def test_an_evening_that_is_logged_after_midnight_is_on_the_previous_date(text, 
 
 def test_an_early_breakfast_stays_on_its_date():
     assert resolve_on_tuesday("eggs for breakfast", "04:30") == "12 08:00"
+
+
+def test_an_approximate_hour_is_a_clock_time():
+    assert resolve_on_tuesday("fries around 1ish") == "12 13:00"
