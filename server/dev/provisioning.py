@@ -24,8 +24,9 @@ def check_redis(settings: Settings) -> None:
             client.ping()
     except REDIS_ERRORS as error:
         address = urlsplit(settings.redis_url).netloc.rpartition("@")[2]
+        reason = str(error).rstrip(".").rpartition(". ")[2]
         raise SystemExit(
-            f"Cannot use Redis at {address} ({type(error).__name__}). Start it, or set REDIS_URL."
+            f"Cannot use Redis at {address} ({reason}). Start it, or set REDIS_URL."
         ) from None
 
 

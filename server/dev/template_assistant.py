@@ -42,6 +42,10 @@ _DISTRESS_REPLY = AssistantReply(
 _FIXED_REPLIES = {
     r"ask for help": "One sentence is enough to begin: \u201cEating has been hard for me lately, "
     "and I'd like to talk about it.\u201d You could say it to a doctor, or send it to a friend.",
+    r"allerg|intoleran": "I can't check meals for allergens, so I won't suggest one. The label, or "
+    "whoever made the food, is the safe place to ask.",
+    r"(did|have) i\b.*(yesterday|last (night|week))": "From here I can only see today. Earlier "
+    "days are in History.",
     _MEDICAL: "That's one for a doctor or a registered dietitian, who can see the whole picture. "
     "I'm happy to help with meal ideas, or to look back over your day.",
     _TARGET: "I don't set targets or plans. A doctor or a registered dietitian can help with "
@@ -74,6 +78,9 @@ class TemplateAssistant:
         if re.search(_VERDICT, message):
             return self._describe_today(facts, "A day isn't something to pass.")
         if re.search(_DAY, message):
+            energy = facts.today.totals.get("energy")
+            if energy and re.search(r"calorie|kcal", message):
+                return self._describe_today(facts, f"About {energy} so far.")
             return self._describe_today(facts, "Here's today so far.")
         tags = [tag for tag, pattern in _TAG_PATTERNS.items() if re.search(pattern, message)]
         if re.search(_RECIPE, message):

@@ -17,9 +17,9 @@ _FIGURE_TEMPLATES = {
     "sleep": "{} of sleep",
 }
 _COMPARISON_PHRASES = {
-    "energy": {"higher": "ate a little more", "lower": "ate a little lighter"},
+    "energy": {"higher": "ate more", "lower": "ate lighter"},
     "steps": {"higher": "walked further", "lower": "walked less"},
-    "sleep": {"higher": "slept longer", "lower": "slept a little less"},
+    "sleep": {"higher": "slept longer", "lower": "slept less"},
     "water": {"higher": "drank more water", "lower": "drank less water"},
 }
 
