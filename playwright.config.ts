@@ -38,5 +38,11 @@ export default defineConfig({
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'benchmark', testDir: 'test/benchmarks' },
     ...screenshotProjects,
+    {
+      name: 'screenshots-360-large-text',
+      testDir: 'test/screenshots',
+      metadata: { devOptions: { fontScale: '2' } },
+      use: { viewport: SMALL_PHONE, deviceScaleFactor: 2 },
+    },
   ],
 });

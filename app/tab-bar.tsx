@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { radii, spacing } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 import { playLightHaptic } from '@/services/device/haptics';
 
@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Text
               variant={isActive ? 'smallStrong' : 'small'}
               color={color}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {route.name}
             </Text>

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { type AccentName, radii, sizes, spacing } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, type AccentName, radii, sizes, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -30,12 +30,17 @@ export function Banner({
   return (
     <Row style={[styles.banner, { backgroundColor: accents[accent].tint }]}>
       <Icon name={icon} color={accent} />
-      <Text variant="small" color={accent} style={styles.message}>
+      <Text
+        variant="small"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        color={accent}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="smallStrong" color={accent}>
+          <Text variant="smallStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} color={accent}>
             {action.label}
           </Text>
         </Touchable>

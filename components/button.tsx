@@ -45,7 +45,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={spinnerColor} />}
       {!isLoading && icon && <Icon name={icon} color={color} />}
-      <Text variant="button" color={color} centered style={styles.label}>
+      <Text
+        variant="button"
+        maxFontSizeMultiplier={1.5}
+        color={color}
+        centered
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable, type TouchableProps } from '@/components/touchable';
-import { radii, sizes } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, radii, sizes } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 
 const LABEL_COLORS = { outlined: 'text', tinted: 'primary', filled: 'onPrimary' } as const;
@@ -37,7 +37,12 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      <Text variant={compact ? 'smallStrong' : 'label'} color={color} style={styles.label}>
+      <Text
+        variant={compact ? 'smallStrong' : 'label'}
+        color={color}
+        style={styles.label}
+        maxFontSizeMultiplier={compact ? COMPACT_FONT_SCALE : 2}
+      >
         {label}
       </Text>
       {detail !== undefined && (

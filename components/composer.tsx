@@ -5,7 +5,7 @@ import { Card } from '@/components/card';
 import { FieldError } from '@/components/field-error';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
-import { radii, spacing, typography } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, radii, spacing, typography } from '@/constants/theme';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 
 type Props = TextInputProps & {
@@ -56,7 +56,7 @@ export function Composer({
           // iOS applies a pending correction after the field is cleared, which brings sent text back.
           autoCorrect={false}
           onSubmitEditing={isSendDisabled ? undefined : onSend}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           style={[styles.input, !leading && styles.firstInput]}

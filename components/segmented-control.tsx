@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/use-theme';
 
 export type Segment<Value> = { value: Value; label: string; accessibilityLabel?: string };
@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
             <Text
               variant="label"
               color={isSelected ? 'primary' : 'textMuted'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               centered
             >
               {segment.label}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
 
 type Props = {
   /** Completes the buttons' accessibility labels, as in "Increase water per tap". */
@@ -37,7 +38,7 @@ export function Stepper({
       <Text
         accessibilityLiveRegion="polite"
         variant="heading"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         centered
         style={styles.value}
       >

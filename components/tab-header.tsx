@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { spacing } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 
 type Props = PropsWithChildren<{ title: string; caption?: string }>;
 
@@ -13,11 +13,17 @@ export function TabHeader({ title, caption, children }: Props): ReactElement {
     <Row style={styles.header}>
       <View style={styles.titles}>
         {caption !== undefined && (
-          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.5}>
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {caption}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          allowFontScaling={false}
+        >
           {title}
         </Text>
       </View>

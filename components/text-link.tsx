@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { sizes, typography } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, sizes, typography } from '@/constants/theme';
 
 export type TextLinkProps = { label: string; accessibilityLabel?: string; onPress: () => void };
 
@@ -15,7 +15,7 @@ export function TextLink({
 }: TextLinkProps): ReactElement {
   return (
     <Touchable aria-label={accessibilityLabel} hitSlop={HIT_SLOP} onPress={onPress}>
-      <Text variant="label" color="primary">
+      <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} color="primary">
         {label}
       </Text>
     </Touchable>

@@ -135,3 +135,6 @@ export const radii = {
 export const sizes = { touchTarget: 44, field: 52, button: 54 } as const;
 
 export const MOTION_DURATION_MS = 200;
+
+/** The largest scale for text that cannot scroll or wrap, such as in a bar or a table. */
+export const COMPACT_FONT_SCALE = 1.3;

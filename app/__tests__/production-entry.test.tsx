@@ -12,6 +12,7 @@ jest.mock('expo', () => ({
 // jest-expo stands in for most native modules, but not for these.
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => new Proxy({}, { get: () => jest.fn() }) },
 }));

@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/form-text-field';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScreenIntroduction } from '@/components/screen-introduction';
 import { ScrollScreen } from '@/components/scroll-screen';
-import { typography } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, typography } from '@/constants/theme';
 import type { AuthScreenProps } from '@/features/auth/auth-routes';
 import { DisclaimerField } from '@/features/auth/disclaimer-field';
 import { ResendCodeButton } from '@/features/auth/resend-code-button';
@@ -80,7 +80,7 @@ export function CodeScreen({ route, navigation }: AuthScreenProps<'Code'>): Reac
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         validate={(code) => (code.length === CODE_LENGTH ? undefined : 'Enter all six digits.')}
         onChangeText={handleCodeChange}
         style={styles.code}

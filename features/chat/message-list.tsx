@@ -80,14 +80,16 @@ export function MessageList(props: Props): ReactElement {
   const [endHeight, setEndHeight] = useState(0);
   const lastMessageId = messages.at(-1)?.id;
 
-  const isAwaitingReply = props.sending.outgoingMessages.length > 0;
+  const [initialLastId] = useState(lastMessageId);
+  const hasNewReply =
+    lastMessageId !== initialLastId && props.sending.outgoingMessages.length === 0;
   const getLastIndex = useEffectEvent(() => messages.length - 1);
 
   // Follows the conversation, also when the keyboard shrinks the list. A long reply shows from its start.
   useEffect(() => {
-    if (isAwaitingReply) void listRef.current?.scrollToEnd({ animated: false });
+    if (!hasNewReply) void listRef.current?.scrollToEnd({ animated: false });
     else void listRef.current?.scrollToIndex({ index: getLastIndex(), animated: false });
-  }, [isAwaitingReply, lastMessageId, listHeight, endHeight]);
+  }, [hasNewReply, lastMessageId, listHeight, endHeight]);
 
   return (
     <View onLayout={(event) => setListHeight(event.nativeEvent.layout.height)} style={styles.list}>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Columns } from '@/components/columns';
+import { FooterNote } from '@/components/footer-note';
 import { LimitBanner } from '@/components/limit-banner';
-import { Text } from '@/components/text';
 import { isMeasured } from '@/features/entries/entry-presentation';
 import type { EntryActions } from '@/features/entries/use-entry-actions';
 import type { EntryDraft } from '@/features/entries/use-entry-draft';
@@ -55,10 +55,10 @@ export function EntryDetailFooter({
         {mainButton}
       </Columns>
       {creditsLeft > 0 && (
-        <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3} centered>
+        <FooterNote>
           {hasFailed ? 'Retrying' : 'Re-estimating'} uses 1 of{' '}
           {formatCount(creditsLeft, 'estimate')} left today
-        </Text>
+        </FooterNote>
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { FooterNote } from '@/components/footer-note';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -18,10 +19,8 @@ export function PaywallLinks({ onRestore }: { onRestore: () => void }): ReactEle
   const [areTermsOpen, setAreTermsOpen] = useState(false);
   return (
     <>
-      <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3} centered>
-        Renews automatically until you cancel.
-      </Text>
-      <Row justify="center" gap="xl" wrap>
+      <FooterNote>Renews automatically until you cancel.</FooterNote>
+      <Row justify="center" gap="gutter" wrap>
         <TextLink label="Restore purchase" onPress={onRestore} />
         <TextLink label="Terms" onPress={() => setAreTermsOpen(true)} />
         <TextLink label="Privacy" onPress={() => navigation.navigate('Privacy')} />

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { FooterNote } from '@/components/footer-note';
 import { LimitBanner } from '@/components/limit-banner';
-import { Text } from '@/components/text';
 import type { ReadingGeneration } from '@/features/readings/use-reading-generation';
 import { useCreditsLeft } from '@/hooks/use-credits';
 import { useStatus } from '@/hooks/use-session';
@@ -35,9 +35,7 @@ export function RegenerateFooter({
         isLoading={isWriting}
         onPress={() => generateReading({ regenerate: true })}
       />
-      <Text variant="small" color="textMuted" centered>
-        Uses 1 reading · {creditsLeft} left today
-      </Text>
+      <FooterNote>Uses 1 reading · {creditsLeft} left today</FooterNote>
     </>
   );
 }

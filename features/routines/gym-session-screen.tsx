@@ -5,6 +5,7 @@ import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { FieldError } from '@/components/field-error';
+import { FooterNote } from '@/components/footer-note';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
 import { Text } from '@/components/text';
@@ -60,9 +61,7 @@ export function GymSessionScreen({
         <>
           {wasRefused && <FieldError message={validateSession(session)} />}
           <Button label="Finish" onPress={submitSession} />
-          <Text variant="small" color="textMuted" centered>
-            {formatCount(listSetLogs(session).length, 'set')} so far
-          </Text>
+          <FooterNote>{formatCount(listSetLogs(session).length, 'set')} so far</FooterNote>
         </>
       }
     >

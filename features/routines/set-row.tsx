@@ -5,16 +5,13 @@ import { FieldError } from '@/components/field-error';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { radii, sizes, typography } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, radii, sizes, typography } from '@/constants/theme';
 import { type ResolvedSet, toggleSet } from '@/features/routines/set-drafts';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { playLightHaptic } from '@/services/device/haptics';
 import type { SetDraft } from '@/store/gym-session';
 import type { Units } from '@/types/api';
 import { formatSet, getUnit } from '@/utils/units';
-
-// Five columns share a phone's width, so the table's text scales less than the rest.
-const MAX_FONT_SCALE = 1.3;
 
 export function SetColumnLabels({ units }: { units: Units }): ReactElement {
   const styles = useStyles();
@@ -49,7 +46,7 @@ function SetInput(props: TextInputProps): ReactElement {
     <TextInput
       selectTextOnFocus
       enterKeyHint="done"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       style={[styles.inputColumn, styles.input, props.value !== '' && styles.filledInput]}
@@ -87,12 +84,16 @@ export function SetRow({
   return (
     <>
       <Row style={styles.row}>
-        <Text variant="button" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.numberColumn}>
+        <Text
+          variant="button"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.numberColumn}
+        >
           {setNo}
         </Text>
         <Text
           color="textMuted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.previousColumn}
         >
           {draft.previous ? formatSet(draft.previous, units) : '–'}

@@ -1,6 +1,6 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Chip } from '@/components/chip';
@@ -42,8 +42,10 @@ export function TodayScreen({ route }: Props): ReactElement {
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <DayHeader date={date} today={today} onMove={moveByDays} />
-        <SyncBanner />
-        <EstimateLimitNotice />
+        <View style={styles.notices}>
+          <SyncBanner />
+          <EstimateLimitNotice />
+        </View>
         <DaySwipeArea onMove={moveByDays}>
           <Timeline key={date} date={date} />
           {date !== today && (
@@ -64,5 +66,8 @@ export function TodayScreen({ route }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+
+  // Gives way when the keyboard leaves room only for the log bar.
+  notices: { flexShrink: 1, overflow: 'hidden' },
   todayLink: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createAccount, getToday } from './support/accounts';
+import { createAccount, expectServerEntries } from './support/accounts';
 import { getButton, getEntryCard, openApp, openSignedIn, signUp } from './support/pages';
 import { seedRoutine } from './support/routines';
 
@@ -47,11 +47,9 @@ test('7. Gym', async ({ page }) => {
   await getButton(page, 'Finish').click();
   await getEntryCard(page, 'Upper body').click();
   await expect(page.getByText('8 × 62.5 kg')).toBeVisible();
-  await expect
-    .poll(async () => (await account.callApi('GET', `/days/${getToday()}`)).entries)
-    .toMatchObject([
-      { kind: 'activity', source: 'routine', setLogs: [{ weightKg: 60 }, { weightKg: 62.5 }] },
-    ]);
+  await expectServerEntries(account).toMatchObject([
+    { kind: 'activity', source: 'routine', setLogs: [{ weightKg: 60 }, { weightKg: 62.5 }] },
+  ]);
 });
 
 test('a linked health store is imported once, however often the app opens', async ({ page }) => {

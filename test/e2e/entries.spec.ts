@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { createAccount, getToday, seedEntries } from './support/accounts';
+import { createAccount, expectServerEntries, getToday, seedEntries } from './support/accounts';
 import { getButton, getEntryCard, logText, openSignedIn } from './support/pages';
 import { takePhoto } from './support/photos';
 
@@ -15,8 +15,7 @@ test('3. Free limit', async ({ page }) => {
   await expect(
     page.getByText("You've used today's 15 text estimates. More at midnight."),
   ).toBeVisible();
-  const { entries } = await account.callApi('GET', `/days/${getToday()}`);
-  expect(entries).toMatchObject([{ source: 'manual', kcal: 0 }]);
+  await expectServerEntries(account).toMatchObject([{ source: 'manual', kcal: 0 }]);
 });
 
 test('4. Photo', async ({ page }) => {
@@ -30,16 +29,14 @@ test('4. Photo', async ({ page }) => {
 
   const photo = getEntryCard(page, 'kcal').getByRole('img', { name: 'Photo of the meal' });
   await expect(photo).toHaveJSProperty('naturalWidth', 1280);
-  await expect
-    .poll(async () => (await account.callApi('GET', `/days/${getToday()}`)).entries)
-    .toMatchObject([
-      {
-        kind: 'food',
-        source: 'photo',
-        confirmed: true,
-        items: expect.arrayContaining([expect.anything()]),
-      },
-    ]);
+  await expectServerEntries(account).toMatchObject([
+    {
+      kind: 'food',
+      source: 'photo',
+      confirmed: true,
+      items: expect.arrayContaining([expect.anything()]),
+    },
+  ]);
 });
 
 test('a file that is not an image is refused', async ({ page }) => {

@@ -4,6 +4,7 @@ import { sumNutrition } from '@/utils/nutrition';
 
 import {
   createAccount,
+  expectServerEntries,
   getToday,
   PASSWORD,
   signInAccount,
@@ -45,8 +46,9 @@ test('2. Text activity', async ({ page }) => {
   await logText(page, 'ran 5 km this afternoon');
 
   await expect(getEntryCard(page, 'ran 5 km')).toContainText(/15:00.*burned.*5 km · /);
-  const { entries } = await account.callApi('GET', `/days/${getToday()}`);
-  expect(entries).toMatchObject([{ kind: 'activity', distanceKm: 5, time: '15:00' }]);
+  await expectServerEntries(account).toMatchObject([
+    { kind: 'activity', distanceKm: 5, time: '15:00' },
+  ]);
 });
 
 test('8. Offline', async ({ page, context }) => {

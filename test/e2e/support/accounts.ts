@@ -76,3 +76,8 @@ export async function createPremiumAccount() {
   });
   return { ...account, user };
 }
+
+/** Polls the server's entries of today, which a write reaches a moment after the screen. */
+export function expectServerEntries({ callApi }: TestAccount) {
+  return expect.poll(async () => (await callApi('GET', `/days/${getToday()}`)).entries);
+}

@@ -1,11 +1,13 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { generateEmail, PASSWORD, type TestAccount } from './accounts';
 import { API_URL } from './addresses';
 
 /** Opens the preview. `devOptions` become the query parameters that dev/ reads. */
 export async function openApp(page: Page, devOptions: Record<string, string> = {}) {
-  await page.goto(`/?${new URLSearchParams({ apiUrl: API_URL, ...devOptions })}`);
+  await page.goto(
+    `/?${new URLSearchParams({ apiUrl: API_URL, ...test.info().project.metadata.devOptions, ...devOptions })}`,
+  );
 }
 
 /** Opens Today as `account`, with its credentials already on the phone. */
