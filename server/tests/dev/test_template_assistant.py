@@ -25,11 +25,21 @@ async def test_verdict_question_gets_a_description_of_the_day(client):
         ("Give me a diet to lose weight", "don't set targets"),
         ("Something vegan tonight", "**chickpea and coconut curry**"),
         ("What can I make with eggs?", "omelette"),
+        ("I am allergic to peanuts, snack idea?", "can't check meals for allergens"),
+        ("What did I eat yesterday?", "only see today"),
         ("Who won the cup?", "I can suggest a meal"),
     ],
 )
 async def test_reply_matches_the_subject_of_the_message(client, text, expected):
     assert expected in (await send_message(client, text))["text"]
+
+
+async def test_calorie_question_gets_the_total_of_today(client):
+    await create_entry(client, source="manual", items=[build_item(kcal=1250)])
+
+    reply = await send_message(client, "How many calories did I eat today?")
+
+    assert "1,250 kcal" in reply["text"]
 
 
 async def test_recipe_is_for_the_suggested_meal_in_the_users_units(client):
