@@ -4,6 +4,7 @@ Each run has a database of its own, and each test a Redis namespace. Requests re
 locks and events behave as in production; the rows are deleted after each test.
 """
 
+import gc
 from uuid import uuid4
 
 import pytest
@@ -12,6 +13,7 @@ from sqlalchemy import delete, select
 
 from dayleaf.accounts.models import User
 from dayleaf.app import create_app
+from dayleaf.auth.hashing import password_context
 from dayleaf.auth.models import SignInCode
 from dayleaf.jobs.runner import JobRunner
 from dayleaf.services import Services
@@ -23,6 +25,18 @@ from tests.support.api import sign_up
 from tests.support.fakes import FakeClock, FakeEstimator, FakeMailer
 
 pytest_plugins = ["tests.support.model_server", "tests.support.live_server"]
+
+
+@pytest.fixture(scope="session", autouse=True)
+def frozen_imports():
+    """Without it, every full garbage collection scans all imported modules."""
+    gc.freeze()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def fast_password_hashing():
+    """Nearly every test signs up. The processes of tests/faults keep the real cost."""
+    password_context.update(argon2__memory_cost=8, argon2__rounds=1)
 
 
 @pytest.fixture(scope="session")

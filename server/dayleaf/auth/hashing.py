@@ -7,7 +7,7 @@ from passlib.context import CryptContext
 from dayleaf.settings import Settings
 
 # Argon2id with OWASP's recommended parameters: 19 MiB, two passes, one lane.
-_password_context = CryptContext(
+password_context = CryptContext(
     schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
 )
 # The thread count bounds the memory that a burst of sign-ins takes.
@@ -16,13 +16,13 @@ _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 
 async def hash_password(password: str) -> str:
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(_executor, _password_context.hash, password)
+    return await loop.run_in_executor(_executor, password_context.hash, password)
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """Takes as long when `password_hash` is None, so that timing reveals no account."""
     loop = asyncio.get_running_loop()
-    return await loop.run_in_executor(_executor, _password_context.verify, password, password_hash)
+    return await loop.run_in_executor(_executor, password_context.verify, password, password_hash)
 
 
 def compute_keyed_hash(settings: Settings, value: str) -> str:
