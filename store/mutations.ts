@@ -18,6 +18,7 @@ export type NewPhotoEntry = {
   note: string;
   date: string;
   time: string;
+  writtenOn: string;
   source: 'photo' | 'manual';
 };
 export type NewHabit = Omit<Schemas['HabitResponse'], 'archived'>;

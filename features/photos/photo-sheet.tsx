@@ -39,11 +39,13 @@ export function PhotoSheet({ date, initialResult, onClose }: Props): ReactElemen
       return setError('root', {
         message: "There's no room on this phone for the photo. Free some space and try again.",
       });
+    const { date: writtenOn, time } = getLocalDateTime(clock);
     const entry = {
       id: generateId(),
       note,
       date,
-      time: getLocalDateTime(clock).time,
+      time,
+      writtenOn,
       source: 'photo',
     } as const;
     sync.enqueue({ type: 'createPhotoEntry', entry, photoId });

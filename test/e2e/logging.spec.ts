@@ -113,3 +113,12 @@ test('a wrong password gets a message and keeps the e-mail', async ({ page }) =>
   await expect(page.getByRole('alert')).toHaveText("That e-mail and password don't match.");
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(user.email);
 });
+
+test('"yesterday" typed on the page of yesterday stays there', async ({ page }) => {
+  await openSignedIn(page, await createAccount());
+  await getButton(page, 'Previous day').click();
+
+  await logText(page, 'soup for lunch yesterday');
+
+  await expect(getEntryCard(page, 'soup')).toContainText('kcal');
+});
