@@ -12,6 +12,10 @@ import { useAddedEntryId } from '@/features/today/use-added-entry-id';
 import { type TimelineItem, useTimelineItems } from '@/features/today/use-timeline-items';
 import { createStylesHook } from '@/hooks/use-theme';
 
+const FIXED_SCROLL_POSITION = { disabled: true };
+const getItemKey = ({ id }: TimelineItem): string => id;
+const getItemType = ({ type }: TimelineItem): string => type;
+
 function Connector(): ReactElement {
   return <View style={useStyles().connector} />;
 }
@@ -34,8 +38,11 @@ export function Timeline({ date }: { date: string }): ReactElement {
     ({ item }: ListRenderItemInfo<TimelineItem>) => {
       if (item.type === 'habit')
         return <TimelineHabit habit={item.habit} date={date} time={item.time} />;
-      const card = <EntryCard entry={item.entry} />;
-      return item.id === addedEntryId ? <SlideIn>{card}</SlideIn> : card;
+      return (
+        <SlideIn isNew={item.id === addedEntryId}>
+          <EntryCard entry={item.entry} />
+        </SlideIn>
+      );
     },
     [addedEntryId, date],
   );
@@ -44,14 +51,14 @@ export function Timeline({ date }: { date: string }): ReactElement {
     <FlashList
       ref={listRef}
       data={items}
-      getItemType={({ type }) => type}
-      keyExtractor={({ id }) => id}
+      getItemType={getItemType}
+      keyExtractor={getItemKey}
       renderItem={renderItem}
       ItemSeparatorComponent={Connector}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListHeaderComponentStyle={items.length > 0 && styles.header}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -31,7 +31,8 @@ export function useExpansion(): Expansion {
 
   function collapseLogBar(): void {
     Keyboard.dismiss();
-    setIsExpanded(false);
+    // Collapsing resizes the timeline. The new card is drawn first.
+    startTransition(() => setIsExpanded(false));
   }
 
   return { isExpanded, handleFocus, handleBlur, collapseLogBar };

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { systemClock } from '@/services/device/clock';
+import { createSystemClock } from '@/services/device/clock';
 import type { Services } from '@/services/services';
 
 /** The services that need no permission or hardware, and so no stand-in during development. */
@@ -9,6 +9,6 @@ export const runtimeServices = {
   fetch: (request, init) => fetch(request, init),
   openSocket: (url) => new WebSocket(url),
   generateId: randomUUID,
-  clock: systemClock,
+  clock: createSystemClock(),
   storage: AsyncStorage,
 } satisfies Partial<Services>;
