@@ -50,10 +50,8 @@ export function TypingBubble(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Dayleaf is writing" style={styles.replyRow}>
       <Card style={styles.reply}>
-        <Row gap="xs" style={styles.dots}>
-          {[0, 1, 2].map((index) => (
-            <Skeleton key={index} width={8} height={8} color="borderStrong" />
-          ))}
+        <Row style={styles.dots}>
+          <Skeleton width={8} height={8} count={3} color="borderStrong" />
         </Row>
       </Card>
     </View>

@@ -25,9 +25,7 @@ export function EntryCardDetails({ entry }: { entry: Entry }): ReactElement | nu
   if (state === 'pending') {
     return (
       <Row style={styles.shimmer}>
-        <Skeleton width={56} height={9} />
-        <Skeleton width={56} height={9} />
-        <Skeleton width={56} height={9} />
+        <Skeleton width={56} height={9} count={3} />
       </Row>
     );
   }

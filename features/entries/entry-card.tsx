@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/badge';
@@ -31,7 +31,7 @@ const PROMPTS: Partial<Record<EntryState, { note: string; editLabel: string }>> 
   unestimated: { note: 'Saved without an estimate', editLabel: 'Add numbers' },
 };
 
-export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
+export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
   const navigation = useNavigation();
   const { sync } = useSession();
   const hideCalories = useJournal(({ account }) => account.hideCalories);
@@ -79,7 +79,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntr
       )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // Extends the touch target over the card's padding.

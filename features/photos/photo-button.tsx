@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 
 import { IconButton } from '@/components/icon-button';
 import { PhotoSheet } from '@/features/photos/photo-sheet';
 import { useServices } from '@/hooks/use-services';
 import type { PickResult } from '@/services/device/photo-picker';
 
-export function PhotoButton({ date }: { date: string }): ReactElement {
+export const PhotoButton = memo(function PhotoButton({ date }: { date: string }): ReactElement {
   const { photoSource } = useServices();
   const [initialResult, setInitialResult] = useState<PickResult | null>(null);
 
@@ -32,4 +32,4 @@ export function PhotoButton({ date }: { date: string }): ReactElement {
       )}
     </>
   );
-}
+});

@@ -1,13 +1,11 @@
-import { type ReactElement, useRef } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 
-import { Chip } from '@/components/chip';
 import { Composer } from '@/components/composer';
 import { EdgeFade } from '@/components/edge-fade';
-import { SegmentedControl } from '@/components/segmented-control';
-import { ENTRY_KINDS } from '@/features/entries/entry-kinds';
 import { useLogEntry } from '@/features/entries/use-log-entry';
 import { PhotoButton } from '@/features/photos/photo-button';
+import { KindChip, KindToggle } from '@/features/today/kind-picker';
 import { MealSuggestions } from '@/features/today/meal-suggestions';
 import { useExpansion } from '@/features/today/use-expansion';
 import { useFrequentMealsWatch } from '@/features/today/use-frequent-meals-watch';
@@ -16,29 +14,25 @@ import { useToday } from '@/hooks/use-clock';
 import { useWindowSize } from '@/hooks/use-window-size';
 import type { FrequentMeal } from '@/types/api';
 
-const AUTO_CHOICE = { value: 'auto', label: 'Auto' } as const;
-const KIND_CHOICES = [AUTO_CHOICE, ...ENTRY_KINDS];
-
 export function LogBar({ date }: { date: string }): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const { isNarrow } = useWindowSize();
   const form = useLogForm(date);
   const { isExpanded, handleFocus, handleBlur, collapseLogBar } = useExpansion();
-  const { label: kindLabel } = KIND_CHOICES.find(({ value }) => value === form.kind) ?? AUTO_CHOICE;
   const logEntry = useLogEntry();
   useFrequentMealsWatch(isExpanded);
 
   const isToday = date === useToday();
   const todayPlaceholder = isExpanded || !isNarrow ? 'What did you eat or do?' : 'Log your day';
 
-  function focusInput(): void {
-    inputRef.current?.focus();
-  }
-
-  function selectKind(kind: KindChoice): void {
-    form.setKind(kind);
-    focusInput();
-  }
+  const { setKind } = form;
+  const selectKind = useCallback(
+    (kind: KindChoice) => {
+      setKind(kind);
+      inputRef.current?.focus();
+    },
+    [setKind],
+  );
 
   function sendEntry(): void {
     if (form.submitForm()) collapseLogBar();
@@ -69,34 +63,11 @@ export function LogBar({ date }: { date: string }): ReactElement {
         onBlur={handleBlur}
         onSend={sendEntry}
         leading={<PhotoButton date={date} />}
-        header={
-          isExpanded && (
-            <SegmentedControl
-              label="Type of entry"
-              segments={KIND_CHOICES}
-              value={form.kind}
-              onChange={selectKind}
-            />
-          )
-        }
+        header={isExpanded && <KindToggle kind={form.kind} onChange={selectKind} />}
         trailing={
-          !isExpanded && (
-            <Chip
-              aria-label={`Type of entry: ${kindLabel}`}
-              label={kindLabel}
-              icon="chevron-down"
-              variant="tinted"
-              compact
-              onPress={focusInput}
-              style={styles.kindChip}
-            />
-          )
+          !isExpanded && <KindChip kind={form.kind} onPress={() => inputRef.current?.focus()} />
         }
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  kindChip: { flexDirection: 'row-reverse', gap: 2, paddingRight: 7 },
-});

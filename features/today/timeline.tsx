@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { SlideIn } from '@/components/slide-in';
@@ -11,10 +11,27 @@ import { DaySections } from '@/features/today/day-sections';
 import { useAddedEntryId } from '@/features/today/use-added-entry-id';
 import { type TimelineItem, useTimelineItems } from '@/features/today/use-timeline-items';
 import { createStylesHook } from '@/hooks/use-theme';
+import type { JournalEntry } from '@/store/journal';
 
+// By then a new card has been measured, and the log bar has collapsed.
+const SCROLL_DELAY_MS = 80;
 const FIXED_SCROLL_POSITION = { disabled: true };
 const getItemKey = ({ id }: TimelineItem): string => id;
 const getItemType = ({ type }: TimelineItem): string => type;
+
+const EntryRow = memo(function EntryRow({
+  entry,
+  isNew,
+}: {
+  entry: JournalEntry;
+  isNew: boolean;
+}): ReactElement {
+  return (
+    <SlideIn isNew={isNew}>
+      <EntryCard entry={entry} />
+    </SlideIn>
+  );
+});
 
 function Connector(): ReactElement {
   return <View style={useStyles().connector} />;
@@ -30,19 +47,20 @@ export function Timeline({ date }: { date: string }): ReactElement {
   const footer = useMemo(() => <DaySections date={date} />, [date]);
 
   useEffect(() => {
-    if (addedIndex >= 0)
-      void listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.4, animated: true });
+    if (addedIndex < 0) return;
+    const timer = setTimeout(
+      () =>
+        listRef.current?.scrollToIndex({ index: addedIndex, viewPosition: 0.6, animated: true }),
+      SCROLL_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
   }, [addedEntryId, addedIndex]);
 
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TimelineItem>) => {
       if (item.type === 'habit')
         return <TimelineHabit habit={item.habit} date={date} time={item.time} />;
-      return (
-        <SlideIn isNew={item.id === addedEntryId}>
-          <EntryCard entry={item.entry} />
-        </SlideIn>
-      );
+      return <EntryRow entry={item.entry} isNew={item.id === addedEntryId} />;
     },
     [addedEntryId, date],
   );
