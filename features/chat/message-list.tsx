@@ -80,16 +80,20 @@ export function MessageList(props: Props): ReactElement {
   const [endHeight, setEndHeight] = useState(0);
   const lastMessageId = messages.at(-1)?.id;
 
-  const [initialLastId] = useState(lastMessageId);
-  const hasNewReply =
-    lastMessageId !== initialLastId && props.sending.outgoingMessages.length === 0;
-  const getLastIndex = useEffectEvent(() => messages.length - 1);
+  const revealEnd = useEffectEvent(() => {
+    const index = messages.length - 1;
+    const replyHeight =
+      props.sending.outgoingMessages.length > 0
+        ? 0
+        : (listRef.current?.getLayout(index)?.height ?? 0);
+    // A reply that does not fit with its suggestions, such as a recipe, shows from its start.
+    if (listHeight > 0 && replyHeight > 0 && replyHeight + endHeight > listHeight)
+      void listRef.current?.scrollToIndex({ index, animated: false });
+    else void listRef.current?.scrollToEnd({ animated: false });
+  });
 
-  // Follows the conversation, also when the keyboard shrinks the list. A long reply shows from its start.
-  useEffect(() => {
-    if (!hasNewReply) void listRef.current?.scrollToEnd({ animated: false });
-    else void listRef.current?.scrollToIndex({ index: getLastIndex(), animated: false });
-  }, [hasNewReply, lastMessageId, listHeight, endHeight]);
+  // Follows the conversation, also when the keyboard shrinks the list.
+  useEffect(() => revealEnd(), [lastMessageId, listHeight, endHeight]);
 
   return (
     <View onLayout={(event) => setListHeight(event.nativeEvent.layout.height)} style={styles.list}>

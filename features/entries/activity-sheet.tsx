@@ -36,20 +36,11 @@ export function ActivitySheet({ entry, onSave, onClose }: Props): ReactElement {
 
   /** Estimated burned kcal follow the duration or the distance, until the user types their own. */
   function rescaleBurned(amount: number | null, savedAmount: number | null): void {
-    if (
-      isBurnedTyped ||
-      entry.source === 'health' ||
-      !entry.kcalBurned ||
-      !savedAmount ||
-      amount === null ||
-      amount < 0
-    )
-      return;
+    if (isBurnedTyped || entry.source === 'health' || !entry.kcalBurned || !savedAmount) return;
+    const factor = amount === null || amount < 0 ? 1 : amount / savedAmount;
     setValue(
       'kcalBurned',
-      formatNumberInput(
-        Math.min(LIMITS.kcalBurned.maximum, (entry.kcalBurned * amount) / savedAmount),
-      ),
+      formatNumberInput(Math.min(LIMITS.kcalBurned.maximum, entry.kcalBurned * factor)),
       { shouldDirty: true },
     );
   }

@@ -53,7 +53,8 @@ export function ItemSheet({ item, hideCalories, onSave, onRemove, onClose }: Pro
   function rescaleByQuantity(text: string): void {
     const factor = getQuantityFactor(baseItem.quantity, text);
     setHasNewUnit(factor === null);
-    if (factor !== null) fillScaledFields(factor, ['grams']);
+    // Another unit says nothing about the size, so it undoes the scaling of its half-typed form.
+    fillScaledFields(factor ?? 1, ['grams']);
   }
 
   const submitForm = handleSubmit((values) => {
@@ -87,6 +88,7 @@ export function ItemSheet({ item, hideCalories, onSave, onRemove, onClose }: Pro
           autoCapitalize="none"
           enterKeyHint="done"
           validate={(text) => validateLength(text, LIMITS.quantity)}
+          onFocus={updateBaseItem}
           onChangeText={rescaleByQuantity}
         />
         <NumberField

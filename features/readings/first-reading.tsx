@@ -47,7 +47,7 @@ export function FirstReading({
     return (
       <MessageCard
         illustration={<IconTile icon="moon" accent="indigo" size={60} />}
-        title="More tomorrow"
+        title="All for today"
         message={limitMessage}
       >
         {premiumAction && <Chip variant="tinted" {...premiumAction} />}

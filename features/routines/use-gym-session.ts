@@ -18,7 +18,7 @@ type GymSessionControls = {
 };
 
 // After this long without a set, the user has left and forgotten to finish.
-const IDLE_TIMEOUT_MS = 90 * 60_000;
+const IDLE_TIMEOUT_MS = 30 * 60_000;
 
 export function getElapsedMs({ startedAtMs, editedAtMs }: GymSession, clock: Clock): number {
   const nowMs = clock.getInstant().getTime();

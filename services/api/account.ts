@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/services/api/api-error';
 import { type ApiClient, LONG_TIMEOUT_MS } from '@/services/api/client';
 import type { Account, Schemas } from '@/types/api';
 
@@ -18,6 +19,16 @@ export async function downloadExport(api: ApiClient): Promise<Uint8Array<ArrayBu
   );
 }
 
-export function deleteAccount(api: ApiClient): Promise<unknown> {
-  return api.request((http) => http.DELETE('/account'), { timeoutMs: LONG_TIMEOUT_MS });
+/** Sends the request again if its response is lost. A token that has stopped working then confirms it. */
+export async function deleteAccount(api: ApiClient): Promise<void> {
+  const sendRequest = (): Promise<unknown> =>
+    api.request((http) => http.DELETE('/account'), { timeoutMs: LONG_TIMEOUT_MS });
+  try {
+    await sendRequest();
+  } catch (firstError) {
+    if (getErrorCode(firstError) !== null) throw firstError;
+    await sendRequest().catch((error: unknown) => {
+      if (getErrorCode(error) !== 'unauthorized') throw error;
+    });
+  }
 }

@@ -31,9 +31,19 @@ function deleteCacheDirectory(name: string): void {
   if (directory.exists) directory.delete();
 }
 
+// A second tap joins the open picker. Its own result would delete the file that the camera is writing.
+let pendingPick: Promise<PickResult> | null = null;
+
 export const devicePhotoSource: PhotoSource = {
-  // The picker's own copy is full size and, on Android, still has its location.
-  pickPhoto: (origin) => pickPhoto(origin).finally(() => deleteCacheDirectory('ImagePicker')),
+  pickPhoto(origin) {
+    pendingPick ??= pickPhoto(origin).finally(() => {
+      pendingPick = null;
+      // The picker's own copy is full size and, on Android, still has its location.
+      deleteCacheDirectory('ImagePicker');
+    });
+    return pendingPick;
+  },
+
   recoverPhoto,
 
   async storePhoto(uri) {

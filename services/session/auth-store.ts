@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { deleteAccount } from '@/services/api/account';
-import { getErrorCode } from '@/services/api/api-error';
 import { revokeToken } from '@/services/api/auth';
 import type { Services } from '@/services/services';
 import { openSession, type Session } from '@/services/session/session';
@@ -35,9 +34,8 @@ export type AuthState = {
 
 export function createAuthStore(services: Services): StoreApi<AuthState> {
   const { storage, photoSource, notifier, fileSharer } = services;
-  // Set while a deletion has been sent and not refused. A 401 then confirms it: the server closes the
-  // socket before it answers, and the answer itself can be lost.
-  let sessionBeingDeleted: Session | null = null;
+  // The server closes the socket as unauthorized before it answers the deletion request.
+  let isDeletingAccount = false;
 
   return createStore<AuthState>((set, get) => {
     function getSession(): Session | null {
@@ -48,8 +46,9 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
     async function activateSession(credentials: Credentials): Promise<void> {
       function handleUnauthorized(): void {
         const session = getSession();
-        if (session?.token !== credentials.token) return;
-        void endSession(session, session === sessionBeingDeleted ? 'deleted' : 'expired');
+        if (session?.token === credentials.token && !isDeletingAccount) {
+          void endSession(session, 'expired');
+        }
       }
       try {
         set({
@@ -115,16 +114,17 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       async deleteAccount() {
         const session = getSession();
         if (!session) return;
-        sessionBeingDeleted = session;
+        isDeletingAccount = true;
         try {
           await deleteAccount(session.api);
         } catch (error) {
-          const mayHaveArrived =
-            getErrorCode(error) === null && session.stores.status.getState().isOnline;
-          if (!mayHaveArrived) sessionBeingDeleted = null;
+          // If the token had expired, the next request leads to sign-in.
+          session.sync.refresh();
           throw error;
+        } finally {
+          isDeletingAccount = false;
         }
-        if (getSession() === session) await endSession(session, 'deleted');
+        await endSession(session, 'deleted');
       },
 
       async discardUnreadableData() {

@@ -40,6 +40,7 @@ test('12. Tone', async ({ page }) => {
   await getButton(page, 'Send message').click();
 
   await expect(page.getByRole('group', { name: 'Suggestions' }).getByRole('button')).toHaveCount(3);
+  await expect(page.getByRole('group', { name: 'Suggestions' })).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('chat-reply')).not.toContainText(BLAME_WORDS);
 });
 

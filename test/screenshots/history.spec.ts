@@ -80,7 +80,7 @@ test('Reading', async ({ page }) => {
   await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'Day' }).click();
   await getButton(page, 'Reading').click();
-  await page.getByText('More tomorrow').waitFor();
+  await page.getByText('All for today').waitFor();
   await captureScreen(page, 'reading-limit');
 });
 

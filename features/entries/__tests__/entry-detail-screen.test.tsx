@@ -112,7 +112,10 @@ test('Log again copies the meal for no credit', async () => {
   expect(user.account.usage.parses).toBe(0);
 });
 
-test('estimated burned kcal follow a corrected distance', async () => {
+test.each([
+  [['10'], '700'],
+  [['1', ''], '350'],
+])('typing the distances %j leaves %s burned kcal', async (texts, expected) => {
   await renderEntryDetail({
     kind: 'activity',
     rawText: 'ran',
@@ -122,7 +125,7 @@ test('estimated burned kcal follow a corrected distance', async () => {
   });
   await pressControl(/^Distance/);
 
-  await typeText('Distance (km)', '10');
+  for (const text of texts) await typeText('Distance (km)', text);
 
-  expect(screen.getByLabelText('Burned (kcal)')).toHaveDisplayValue('700');
+  expect(screen.getByLabelText('Burned (kcal)')).toHaveDisplayValue(expected);
 });

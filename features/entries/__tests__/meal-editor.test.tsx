@@ -92,3 +92,13 @@ test('a new count of the same unit rescales the item', async () => {
 
   expect(entry.items).toMatchObject([{ grams: 150, kcal: 216 }]);
 });
+
+test('typing another unit leaves the numbers as they were', async () => {
+  const { entry } = await renderEntryDetail({ items: [EGGS] });
+  await pressControl(/^Egg/);
+
+  for (const text of ['3 large', '3 small']) await typeText('Quantity', text);
+  await saveSheetAndEntry();
+
+  expect(entry.items).toMatchObject([{ quantity: '3 small', grams: 100, kcal: 144 }]);
+});

@@ -90,13 +90,13 @@ test('a session finished offline is the last session, in the same pounds', async
 
 test('a session finished the next morning lasts until its last set', async () => {
   const { services, user } = await startSession();
-  services.clock.setInstant('2027-01-12T08:55:00+01:00');
+  services.clock.setInstant('2027-01-12T08:35:00+01:00');
   await pressControl('Bench, set 1, done', 'checkbox');
 
   services.clock.setInstant('2027-01-13T07:00:00+01:00');
   await pressControl('Finish');
 
-  expect(user.entries).toMatchObject([{ date: '2027-01-12', durationMin: 45 }]);
+  expect(user.entries).toMatchObject([{ date: '2027-01-12', durationMin: 25 }]);
 });
 
 test('a night between two sets is not part of the workout', async () => {

@@ -116,7 +116,9 @@ async def create_entry(
         time=body.time,
         now=now,
     )
-    if body.has_numbers:
+    # A copy of an entry lists its items even if it has none, and its time words are outdated.
+    is_copy = entry.source is EntrySource.MANUAL and body.items is not None
+    if body.has_numbers or is_copy:
         apply_numbers(entry, entry.kind, body)
     else:
         entry.detects_kind = body.kind == "auto"

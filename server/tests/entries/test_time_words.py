@@ -38,6 +38,14 @@ async def test_time_words_move_a_manual_entry_without_numbers(client):
     ]
 
 
+async def test_time_words_do_not_move_a_repeated_entry_without_numbers(client):
+    entry = await create_entry(
+        client, rawText="watched a film last night", source="manual", kind="leisure", items=[]
+    )
+
+    assert entry["date"] == TODAY
+
+
 async def test_time_words_do_not_move_a_repeated_entry(client):
     entry = await create_entry(client, rawText="ran yesterday", source="manual", distanceKm=5)
 

@@ -74,10 +74,20 @@ test('a deletion whose response was lost still clears the phone', async () => {
   getSession().stores.logDraft.setState({ text: 'half a sandw' });
   await jest.advanceTimersByTimeAsync(10);
   phone.network.faults.push('lostResponse');
-  await expect(authStore.getState().deleteAccount()).rejects.toThrow();
 
-  getSession().sync.refresh();
-  await jest.advanceTimersByTimeAsync(10);
+  await authStore.getState().deleteAccount();
 
   expect([...phone.services.storage.values]).toEqual([]);
+});
+
+test('a deletion with an expired token leads to sign-in, and is not reported as done', async () => {
+  const phone = await createSignedInPhone();
+  const { authStore } = await launchHeadless(phone);
+  await jest.advanceTimersByTimeAsync(10);
+  phone.server.revokeTokens();
+
+  await expect(authStore.getState().deleteAccount()).rejects.toThrow();
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(authStore.getState().phase).toMatchObject({ name: 'signedOut', reason: 'expired' });
 });

@@ -7,7 +7,7 @@ import { convertToLocalDateTime } from '@/utils/times';
 import { API_URL } from './addresses';
 
 export const PASSWORD = 'correct horse battery';
-const TIME_ZONE = 'Europe/Berlin';
+export const TIME_ZONE = 'Europe/Berlin';
 
 export function generateEmail() {
   return `maya.${randomUUID().slice(0, 8)}@example.com`;

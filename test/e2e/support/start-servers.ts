@@ -3,7 +3,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
+import { convertTimeToMinutes, convertToLocalDateTime, MINUTES_PER_DAY } from '@/utils/times';
+
+import { TIME_ZONE } from './accounts';
 import { API_PORT, API_URL, DATABASE_URL, PREVIEW_PORT, SERVER_LOG_PATH } from './addresses';
 
 function waitForUrl(url: string) {
@@ -13,8 +17,20 @@ function waitForUrl(url: string) {
   ).toPass({ timeout: 90_000 });
 }
 
+const MAX_RUN_DURATION_MIN = 12;
+
+/** Tests seed and read "today", so a run does not start just before that date changes. */
+async function waitPastMidnight() {
+  const minutesLeft =
+    MINUTES_PER_DAY - convertTimeToMinutes(convertToLocalDateTime(new Date(), TIME_ZONE).time);
+  if (minutesLeft > MAX_RUN_DURATION_MIN) return;
+  console.log(`Waiting ${minutesLeft} minutes for midnight in ${TIME_ZONE}`);
+  await setTimeout(minutesLeft * 60_000);
+}
+
 /** Starts the dev server on a database of its own, and serves the exported preview. */
 export default async function startServers() {
+  await waitPastMidnight();
   mkdirSync(dirname(SERVER_LOG_PATH), { recursive: true });
   const logFile = openSync(SERVER_LOG_PATH, 'w');
   const env = {
