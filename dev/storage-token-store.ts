@@ -1,7 +1,6 @@
 import type { TokenStore } from '@/services/device/token-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-
 const TOKEN_KEY = 'dayleaf.dev.token';
 
 export const storageTokenStore: TokenStore = {
