@@ -46,8 +46,10 @@ export function ItemSheet({ item, hideCalories, onSave, onRemove, onClose }: Pro
 
   function rescaleByGrams(text: string): void {
     const grams = readNumberField(text, LIMITS.grams);
-    if (grams !== null && grams >= 0 && baseItem.grams)
-      fillScaledFields(grams / baseItem.grams, hasNewUnit ? [] : ['quantity']);
+    if (!baseItem.grams) return;
+    // An empty field undoes the scaling of the digits that were deleted last.
+    const factor = grams === null || grams < 0 ? 1 : grams / baseItem.grams;
+    fillScaledFields(factor, hasNewUnit ? [] : ['quantity']);
   }
 
   function rescaleByQuantity(text: string): void {

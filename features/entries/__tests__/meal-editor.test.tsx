@@ -102,3 +102,13 @@ test('typing another unit leaves the numbers as they were', async () => {
 
   expect(entry.items).toMatchObject([{ quantity: '3 small', grams: 100, kcal: 144 }]);
 });
+
+test('clearing grams digit by digit leaves the numbers as they were', async () => {
+  const { entry } = await renderEntryDetail({ items: [EGGS] });
+  await pressControl(/^Egg/);
+
+  for (const text of ['10', '1', '']) await typeText('Grams', text);
+  await saveSheetAndEntry();
+
+  expect(entry.items).toMatchObject([{ quantity: '2 large', grams: null, kcal: 144 }]);
+});
