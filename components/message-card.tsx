@@ -2,9 +2,16 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
+import type { IconName } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { spacing } from '@/constants/theme';
+import { type AccentName, spacing } from '@/constants/theme';
+
+/** The usual `illustration` of a `MessageCard`. */
+export function MessageIcon(props: { icon: IconName; accent: AccentName }): ReactElement {
+  return <IconTile {...props} size={60} />;
+}
 
 type Props = PropsWithChildren<{ illustration: ReactNode; title: string; message: string }>;
 

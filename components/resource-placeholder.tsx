@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
-import { IconTile } from '@/components/icon-tile';
-import { MessageCard } from '@/components/message-card';
+import { MessageCard, MessageIcon } from '@/components/message-card';
 import { Skeleton } from '@/components/skeleton';
 import { spacing } from '@/constants/theme';
 import type { ResourceStatus } from '@/hooks/use-resource';
@@ -36,7 +35,7 @@ export function ResourcePlaceholder({ status, subject, skeletonHeights }: Props)
     case 'offline':
       return (
         <MessageCard
-          illustration={<IconTile icon="cloud-offline" accent="blue" size={60} />}
+          illustration={<MessageIcon icon="cloud-offline" accent="blue" />}
           title="Not loaded yet"
           message={`We'll load ${subject} as soon as you're back online.`}
         />
@@ -44,7 +43,7 @@ export function ResourcePlaceholder({ status, subject, skeletonHeights }: Props)
     case 'error':
       return (
         <MessageCard
-          illustration={<IconTile icon="cloudy" accent="amber" size={60} />}
+          illustration={<MessageIcon icon="cloudy" accent="amber" />}
           title={`Couldn't load ${subject}`}
           message="Dayleaf isn't answering right now. Nothing you've written is lost."
         >

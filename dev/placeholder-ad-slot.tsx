@@ -1,12 +1,11 @@
-import { IconTile } from '@/components/icon-tile';
-import { MessageCard } from '@/components/message-card';
+import { MessageCard, MessageIcon } from '@/components/message-card';
 import type { AdSlot } from '@/services/device/ad-slot';
 import type { ReactElement } from 'react';
 
 function PlaceholderAdCard(): ReactElement {
   return (
     <MessageCard
-      illustration={<IconTile icon="megaphone" accent="amber" size={60} />}
+      illustration={<MessageIcon icon="megaphone" accent="amber" />}
       title="An ad appears here"
       message="Ads keep week and month readings free. They never see your journal."
     />

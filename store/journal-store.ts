@@ -52,7 +52,7 @@ function foldMutation(snapshot: Journal, mutation: Mutation): Journal {
 
 export function createJournalStore(initialData: JournalData): JournalStore {
   return createStore<JournalState>((set, get) => {
-    function commit(changes: Partial<JournalData>): void {
+    function commitChanges(changes: Partial<JournalData>): void {
       set({ ...changes, journal: applyQueue({ ...get(), ...changes }) });
     }
 
@@ -82,22 +82,24 @@ export function createJournalStore(initialData: JournalData): JournalStore {
       },
 
       acknowledgeMutation({ id, mutation }) {
-        commit({ ...omitMutation(id), snapshot: foldMutation(get().snapshot, mutation) });
+        commitChanges({ ...omitMutation(id), snapshot: foldMutation(get().snapshot, mutation) });
       },
 
       replaceMutation(queued) {
-        commit({ queue: get().queue.map((other) => (other.id === queued.id ? queued : other)) });
+        commitChanges({
+          queue: get().queue.map((other) => (other.id === queued.id ? queued : other)),
+        });
       },
 
       rejectMutation(id, reason) {
         const queued = get().queue.find((other) => other.id === id);
         const { queue, rejected } = omitMutation(id);
-        if (queued) commit({ queue, rejected: [...rejected, { ...queued, reason }] });
+        if (queued) commitChanges({ queue, rejected: [...rejected, { ...queued, reason }] });
       },
 
-      discardMutation: (id) => commit(omitMutation(id)),
+      discardMutation: (id) => commitChanges(omitMutation(id)),
 
-      updateSnapshot: (update) => commit({ snapshot: update(get().snapshot) }),
+      updateSnapshot: (update) => commitChanges({ snapshot: update(get().snapshot) }),
     };
   });
 }

@@ -1,9 +1,10 @@
 import type { EntryItem } from '@/types/api';
 import { API_LIMITS } from '@/types/api-limits';
 import { formatNumberInput, parseNumber, roundNumber } from '@/utils/numbers';
+import { NUTRITION_FIELDS } from '@/utils/nutrition';
 import { truncateText } from '@/utils/text';
 
-const ITEM_NUMBER_FIELDS = ['grams', 'kcal', 'proteinG', 'carbsG', 'fatG'] as const;
+const ITEM_NUMBER_FIELDS = ['grams', ...NUTRITION_FIELDS] as const;
 
 // One leading amount, as in "2 large", "1,5 cups" or "1/2 cup", but not in "1 1/2 cups" or "2-3".
 const QUANTITY_PATTERN = /^(\d+(?:[.,]\d+)?)(?:\/([1-9]))?(\s*[a-z×][^\d]*)?$/i;

@@ -3,6 +3,8 @@ import { formatNumber, roundNumber, sumBy } from '@/utils/numbers';
 
 export type Nutrition = { kcal: number; proteinG: number; carbsG: number; fatG: number };
 
+export const NUTRITION_FIELDS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
+
 export function sumNutrition(parts: readonly Nutrition[]): Nutrition {
   const sumField = (field: keyof Nutrition): number =>
     roundNumber(

@@ -42,7 +42,7 @@ export function useWelcomeForm(mode: WelcomeMode, initialEmail: string): Welcome
     });
   }
 
-  async function authenticate({
+  async function submitCredentials({
     email,
     password,
     disclaimerAccepted,
@@ -75,5 +75,5 @@ export function useWelcomeForm(mode: WelcomeMode, initialEmail: string): Welcome
     }
   }
 
-  return { form, isSendingCode, submitForm: form.handleSubmit(authenticate), sendCode };
+  return { form, isSendingCode, submitForm: form.handleSubmit(submitCredentials), sendCode };
 }

@@ -5,9 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Badge } from '@/components/badge';
 import { Banner } from '@/components/banner';
 import { Chip } from '@/components/chip';
-import { IconTile } from '@/components/icon-tile';
 import { LimitBanner } from '@/components/limit-banner';
-import { MessageCard } from '@/components/message-card';
+import { MessageCard, MessageIcon } from '@/components/message-card';
 import { ResourcePlaceholder } from '@/components/resource-placeholder';
 import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/tab-header';
@@ -49,7 +48,7 @@ export function ChatScreen(): ReactElement {
           >
             {history.status === 'ready' ? (
               <MessageCard
-                illustration={<IconTile icon="chatbubbles" accent="green" size={60} />}
+                illustration={<MessageIcon icon="chatbubbles" accent="green" />}
                 title="Ideas that fit your day"
                 message="Ask for a meal idea or a recipe, or talk through what you've logged."
               >

@@ -1,12 +1,10 @@
 import type { EntryItem } from '@/types/api';
 import { API_LIMITS } from '@/types/api-limits';
 import { formatNumberInput, roundNumber } from '@/utils/numbers';
-import type { Nutrition } from '@/utils/nutrition';
+import { type Nutrition, NUTRITION_FIELDS } from '@/utils/nutrition';
 import { readNumberField } from '@/utils/validation';
 
 export type ItemValues = Record<Exclude<keyof EntryItem, 'estimated'>, string>;
-
-export const NUTRITION_FIELDS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
 
 export const EMPTY_ITEM: EntryItem = {
   name: '',

@@ -7,15 +7,11 @@ import { FormTextField } from '@/components/form-text-field';
 import { NumberField } from '@/components/number-field';
 import { Sheet } from '@/components/sheet';
 import { MACROS } from '@/constants/macros';
-import {
-  convertItemToValues,
-  convertValuesToItem,
-  EMPTY_ITEM,
-  NUTRITION_FIELDS,
-} from '@/features/entries/item-form';
+import { convertItemToValues, convertValuesToItem, EMPTY_ITEM } from '@/features/entries/item-form';
 import type { EntryItem } from '@/types/api';
 import { API_LIMITS } from '@/types/api-limits';
 import { getQuantityFactor, isWithinItemLimits, scaleItem } from '@/utils/item-scaling';
+import { NUTRITION_FIELDS } from '@/utils/nutrition';
 import { readNumberField, validateLength, validateRequiredText } from '@/utils/validation';
 
 type Props = {

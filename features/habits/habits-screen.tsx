@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
-import { IconTile } from '@/components/icon-tile';
-import { MessageCard } from '@/components/message-card';
+import { MessageCard, MessageIcon } from '@/components/message-card';
 import { ResourcePlaceholder } from '@/components/resource-placeholder';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
@@ -52,7 +51,7 @@ export function HabitsScreen(): ReactElement {
       )}
       {status === 'ready' && activeHabits.length === 0 && (
         <MessageCard
-          illustration={<IconTile icon="checkmark-done" accent="green" size={60} />}
+          illustration={<MessageIcon icon="checkmark-done" accent="green" />}
           title="Small things, often"
           message="A stretch, a vitamin, a page of a book. Tick it off on the days it happens."
         >

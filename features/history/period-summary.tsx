@@ -6,8 +6,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { Columns } from '@/components/columns';
-import { IconTile } from '@/components/icon-tile';
-import { MessageCard } from '@/components/message-card';
+import { MessageCard, MessageIcon } from '@/components/message-card';
 import { MonthCalendar } from '@/components/month-calendar';
 import { StatTile } from '@/components/stat-tile';
 import { ActivityCard } from '@/features/history/activity-card';
@@ -39,7 +38,7 @@ export function PeriodSummary({ summary, today }: Props): ReactElement {
     return (
       <>
         <MessageCard
-          illustration={<IconTile icon="stats-chart" accent="green" size={60} />}
+          illustration={<MessageIcon icon="stats-chart" accent="green" />}
           title={`A quiet ${period}`}
           message="Once there's an entry, its figures appear here."
         >

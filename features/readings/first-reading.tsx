@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
-import { IconTile } from '@/components/icon-tile';
-import { MessageCard } from '@/components/message-card';
+import { MessageCard, MessageIcon } from '@/components/message-card';
 import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { spacing } from '@/constants/theme';
@@ -37,7 +36,7 @@ export function FirstReading({
   if (!isOnline) {
     return (
       <MessageCard
-        illustration={<IconTile icon="cloud-offline" accent="blue" size={60} />}
+        illustration={<MessageIcon icon="cloud-offline" accent="blue" />}
         title="Readings need a connection"
         message="This one will be written when you're back online."
       />
@@ -46,7 +45,7 @@ export function FirstReading({
   if (!hasCredit && !isWriting) {
     return (
       <MessageCard
-        illustration={<IconTile icon="moon" accent="indigo" size={60} />}
+        illustration={<MessageIcon icon="moon" accent="indigo" />}
         title="All for today"
         message={limitMessage}
       >
@@ -57,7 +56,7 @@ export function FirstReading({
   if (getErrorCode(error) === 'empty_period') {
     return (
       <MessageCard
-        illustration={<IconTile icon="leaf" accent="green" size={60} />}
+        illustration={<MessageIcon icon="leaf" accent="green" />}
         title="Nothing to read yet"
         message="A reading needs at least one entry. This one cost you nothing."
       />
@@ -66,7 +65,7 @@ export function FirstReading({
   if (error !== null) {
     return (
       <MessageCard
-        illustration={<IconTile icon="cloudy" accent="amber" size={60} />}
+        illustration={<MessageIcon icon="cloudy" accent="amber" />}
         title="No reading this time"
         message={describeError(error)}
       >

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
-import { IconTile } from '@/components/icon-tile';
-import { MessageCard } from '@/components/message-card';
+import { MessageCard, MessageIcon } from '@/components/message-card';
 import { ResourcePlaceholder } from '@/components/resource-placeholder';
 import { ScreenHeader } from '@/components/screen-header';
 import { ScrollScreen } from '@/components/scroll-screen';
@@ -38,7 +37,7 @@ export function RoutinesScreen(): ReactElement {
       )}
       {routines?.length === 0 && (
         <MessageCard
-          illustration={<IconTile icon="barbell" accent="coral" size={60} />}
+          illustration={<MessageIcon icon="barbell" accent="coral" />}
           title="Your gym, your order"
           message="List your exercises once. Each session then shows what you did last time."
         >

@@ -15,7 +15,6 @@ import { Timeline } from '@/features/today/timeline';
 import { useMovedEntryNotice } from '@/features/today/use-moved-entry-notice';
 import { useToday } from '@/hooks/use-clock';
 import { useOpenDay } from '@/hooks/use-open-day';
-import { useResource } from '@/hooks/use-resource';
 import { addDays } from '@/utils/dates';
 
 type Props = StaticScreenProps<{ date?: string } | undefined>;
@@ -25,8 +24,6 @@ export function TodayScreen({ route }: Props): ReactElement {
   const today = useToday();
   const openDay = useOpenDay();
   const date = route.params?.date ?? today;
-  // Watched here as well as in the list, which mounts later, so that the day is requested first.
-  useResource({ type: 'day', date });
   useMovedEntryNotice(date);
 
   // A past day that was left open overnight gives way to the new day.

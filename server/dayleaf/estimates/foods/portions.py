@@ -183,12 +183,12 @@ def _format_label(count: float, measure: str, size: Size | None) -> str:
     if size and measure in SIZE_NAMES:
         measure = ""
     if measure and count > 1 and measure not in INVARIANT_MEASURES:
-        measure = _pluralize(measure)
+        measure = _pluralize_noun(measure)
     parts = (f"{round(count, 2):g}", size.name if size else "", measure)
     return " ".join(part for part in parts if part)
 
 
-def _pluralize(noun: str) -> str:
+def _pluralize_noun(noun: str) -> str:
     for suffix, replacement in ((r"(ch|sh|s|x)$", r"\1es"), (r"af$", "aves"), (r"y$", "ies")):
         if re.search(suffix, noun):
             return re.sub(suffix, replacement, noun)

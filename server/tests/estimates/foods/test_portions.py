@@ -12,13 +12,13 @@ from dayleaf.estimates.foods.words import read_words
 def resolve_text(catalog):
     """Resolve a phrase, with `measures` added to or replacing those of its food."""
 
-    def resolve(text, **measures):
+    def resolve_from_text(text, **measures):
         quantity, words = parse_quantity(read_words(text, catalog))
         (match,) = match_foods(words, catalog).foods
         food = replace(match.food, measures={**match.food.measures, **measures})
         return resolve_portion(replace(match, food=food), quantity)
 
-    return resolve
+    return resolve_from_text
 
 
 def test_a_weight_is_converted_to_grams(resolve_text):

@@ -6,11 +6,11 @@ from dayleaf.estimates.foods.words import read_words
 
 @pytest.fixture
 def read_amount(catalog):
-    def read(text):
+    def read_from_text(text):
         quantity, _ = parse_quantity(read_words(text, catalog))
         return quantity.count, quantity.unit and quantity.unit.name
 
-    return read
+    return read_from_text
 
 
 @pytest.mark.parametrize(
